@@ -1,0 +1,94 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { read, type ParsingOptions, type WorkBook } from 'xlsx';
+
+import { unescapeCsvText } from './csvEscaping';
+import { decodeHtmlEntities } from './decodeHtmlEntities';
+import { ImportError } from './ImportError';
+import { MAX_ROW_COUNT } from './limits';
+import { DELIMITERS, suggestDelimiter, type Delimiter } from './suggestDelimiter';
+
+export interface TextOptions {
+  /** A WHATWG encoding label. The default is UTF-8, and a byte order mark overrides it. */
+  encoding?: string;
+  delimiter?: Delimiter;
+}
+
+export interface ParsedWorkbook {
+  workbook: WorkBook;
+  delimiter: Delimiter | null;
+  /** Reverses the format's escaping that SheetJS leaves in a cell. */
+  unescapeCell: (cell: string) => string;
+}
+
+const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const ZIP_END_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
+const ZIP_END_RECORD_BYTES = 22;
+const MAX_ZIP_COMMENT_BYTES = 65_535;
+
+// PDF, RTF, vCard, iCalendar and JSON, all of which SheetJS would read as rows of text.
+const OTHER_DOCUMENT_START = /^\s*(?:%PDF-|\{\\rtf|BEGIN:V|(?:\[\s*)?[{[]\s*")/;
+const MARKUP_START = /^\s*<(?:[?!]|(?:html|head|meta|style|body|div|p|h\d|table|workbook|svg)\b)/i;
+const DELIMITER_DECLARATION = /^"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
+
+const PARSING_OPTIONS: ParsingOptions = {
+  // Without `raw`, the name "May 5" becomes a date.
+  raw: true,
+  // A sheet can declare a million rows and fill five.
+  sheetRows: MAX_ROW_COUNT * 2,
+  dense: true,
+  cellFormula: false,
+  cellHTML: false,
+};
+
+function hasSignature(bytes: Uint8Array, signature: number[], offset = 0): boolean {
+  return signature.every((byte, index) => bytes[offset + index] === byte);
+}
+
+function hasZipEndRecord(bytes: Uint8Array): boolean {
+  const lastOffset = bytes.length - ZIP_END_RECORD_BYTES;
+  for (let offset = lastOffset; offset >= Math.max(0, lastOffset - MAX_ZIP_COMMENT_BYTES); offset--) {
+    if (hasSignature(bytes, ZIP_END_SIGNATURE, offset)) return true;
+  }
+  return false;
+}
+
+function parseWorkbook(data: Uint8Array | string): WorkBook {
+  try {
+    return read(data, { ...PARSING_OPTIONS, type: typeof data === 'string' ? 'string' : 'array' });
+  } catch (cause) {
+    throw new ImportError('unreadable', 'SheetJS could not parse the file', { cause });
+  }
+}
+
+function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }: TextOptions): ParsedWorkbook {
+  const text = legacyHookDecode(bytes, encoding);
+  if (text.includes('\0') || OTHER_DOCUMENT_START.test(text)) {
+    throw new ImportError('unreadable', 'bytes contain neither a workbook nor delimited text');
+  }
+  if (text.includes('\uFFFD')) {
+    throw new ImportError('unknownEncoding', `decoding with encoding ${encoding} produced replacement characters`);
+  }
+  if (MARKUP_START.test(text)) {
+    return { workbook: parseWorkbook(text.trimStart()), delimiter: null, unescapeCell: decodeHtmlEntities };
+  }
+
+  const declaredDelimiter = DELIMITER_DECLARATION.exec(text)?.[1];
+  const body = text.replace(DELIMITER_DECLARATION, '');
+  const delimiter =
+    options.delimiter ?? DELIMITERS.find((candidate) => candidate === declaredDelimiter) ?? suggestDelimiter(body);
+  // Unlike the FS option, a declaration also stops SheetJS from taking a first cell of "ID" or "TABLE" for a signature.
+  return { workbook: parseWorkbook(`sep=${delimiter}\n${body}`), delimiter, unescapeCell: unescapeCsvText };
+}
+
+/** Parses `bytes` by their content, since school systems often give HTML or text the extension .xls. */
+export function readWorkbook(bytes: Uint8Array, options: TextOptions): ParsedWorkbook {
+  const isZip = hasSignature(bytes, ZIP_SIGNATURE);
+  if (!isZip && !hasSignature(bytes, XLS_SIGNATURE)) return readTextWorkbook(bytes, options);
+
+  // SheetJS can loop forever on a truncated archive.
+  if (isZip && !hasZipEndRecord(bytes)) {
+    throw new ImportError('unreadable', 'ZIP archive has no end of central directory record');
+  }
+  return { workbook: parseWorkbook(bytes), delimiter: null, unescapeCell: (cell) => cell };
+}
