@@ -11,6 +11,17 @@ export type Team = Schemas['Team'];
 export type PointEntry = Schemas['PointEntry'];
 export type CompatibilityRule = Schemas['CompatibilityRule'];
 
+/** The writable fields of each entity. */
+export interface FieldsByEntity {
+  user: Schemas['UserFields'];
+  group: Schemas['GroupFields'];
+  player: Schemas['PlayerFields'];
+  team: Schemas['TeamFields'];
+  rule: Schemas['CompatibilityRuleFields'];
+  preset: Schemas['TimerPresetFields'];
+  pointEntry: Schemas['PointEntryFields'];
+}
+
 export type Change = Schemas['Change'];
 export type RejectedChange = Schemas['RejectedChange'];
 export type PushResponse = Schemas['PushResponse'];

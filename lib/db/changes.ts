@@ -1,14 +1,19 @@
 import pick from 'lodash/pick';
 
-import type { Change, EntityName } from '@/lib/api/types';
+import type { Change, EntityName, FieldsByEntity } from '@/lib/api/types';
 
 import type { Row } from './rows';
 import { createSortKey } from './sortKey';
 
-type OmitMetadata<Member> = Member extends Change ? Omit<Member, 'changeId' | 'timestamp' | 'deviceId'> : never;
+type EntityDraft<Entity extends EntityName> = { entity: Entity; id: string } & (
+  | { operation: 'create'; fields: FieldsByEntity[Entity] }
+  | { operation: 'update'; fields: Partial<FieldsByEntity[Entity]> }
+);
 
 /** A `Change` before `commitChanges` has given it an id, a timestamp and a device id. */
-export type ChangeDraft = OmitMetadata<Change>;
+export type ChangeDraft =
+  | { [Entity in EntityName]: EntityDraft<Entity> }[EntityName]
+  | { entity: 'group'; id: string; operation: 'purge'; fields: Record<string, never> };
 
 export function buildDeletion(entity: Exclude<EntityName, 'user'>, id: string, deletedAt: string): ChangeDraft {
   return { entity, operation: 'update', id, fields: { deletedAt } };
@@ -53,5 +58,5 @@ function getStoredFields(change: Change): object {
 /** Returns the changes that undo `draft`, given its row as it was before. */
 export function invertChange(draft: ChangeDraft, previousRow: Row | undefined, now: string): ChangeDraft[] {
   if (previousRow) return [Object.assign({}, draft, { fields: pick(previousRow, Object.keys(draft.fields)) })];
-  return draft.operation === 'create' ? [buildDeletion(draft.entity, draft.id, now)] : [];
+  return draft.operation === 'create' && draft.entity !== 'user' ? [buildDeletion(draft.entity, draft.id, now)] : [];
 }

@@ -30,7 +30,7 @@ const GROUPS_WITH_LAST_CHANGE = `
       SELECT max((SELECT max(updatedAt) FROM pointEntries WHERE teamId = teams.id)) FROM teams WHERE groupId = groups.id
     ), '')
   ) AS lastChangedAt
-  FROM groups`;
+  FROM groups WHERE NOT isPurged`;
 
 const GROUP_SUMMARIES = `
   SELECT json_set(
@@ -54,7 +54,7 @@ export function listGroups(database: LocalDatabase): Promise<GroupSummary[]> {
 
 /** Lists the recycle bin, newest deletion first. `purgeAt` is null until the server has received the deletion. */
 export function listDeletedGroups(database: LocalDatabase): Promise<GroupSummary[]> {
-  return querySummaries(database, 'WHERE deletedAt IS NOT NULL AND NOT isPurged ORDER BY deletedAt DESC, id');
+  return querySummaries(database, 'WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC, id');
 }
 
 /** Returns null if the group is absent or deleted. */

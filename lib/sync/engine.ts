@@ -1,14 +1,12 @@
 import isEqual from 'lodash/isEqual';
 
-import type { ApiClient } from '@/lib/api/client';
 import type { DatabaseEvent, LocalDatabase } from '@/lib/db/database';
 import { selectSyncState } from '@/lib/db/syncState';
 
+import { exchangeChanges } from './exchangeChanges';
 import { countPendingChanges } from './outbox';
-import { pullPage } from './pull';
-import { pushBatch } from './push';
 import { calculateRetryDelayMs, isOfflineError, isUnauthorizedError } from './retryPolicy';
-import type { SyncNotice, SyncStatus } from './types';
+import type { SyncApi, SyncNotice, SyncStatus } from './types';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -26,7 +24,7 @@ export interface SyncEngine {
 
 interface SyncEngineOptions {
   database: LocalDatabase;
-  api: Pick<ApiClient, 'pushChanges' | 'pullChanges'>;
+  api: SyncApi;
   /** Called only when a value of the status has changed. */
   onStatusChange: (status: SyncStatus) => void;
   onNotice: (notice: SyncNotice) => void;
@@ -66,7 +64,15 @@ export function createSyncEngine({
     failure = { error, count: (failure?.count ?? 0) + 1 };
   }
 
-  async function publishStatus(): Promise<void> {
+  function publishStatus(): void {
+    const status = { state: getState(), ...storedProgress, downloadedRowCount };
+    if (isEqual(status, publishedStatus)) return;
+    publishedStatus = status;
+    onStatusChange(status);
+  }
+
+  async function refreshStatus(pulledRowCount = 0): Promise<void> {
+    if (!storedProgress.hasCompletedFirstPull) downloadedRowCount += pulledRowCount;
     try {
       const [pendingCount, state] = await Promise.all([
         countPendingChanges(database),
@@ -76,43 +82,7 @@ export function createSyncEngine({
     } catch (error) {
       recordFailure(error);
     }
-    const status = { state: getState(), ...storedProgress, downloadedRowCount };
-    if (isEqual(status, publishedStatus)) return;
-    publishedStatus = status;
-    onStatusChange(status);
-  }
-
-  async function pushPendingChanges(signal: AbortSignal): Promise<void> {
-    // Edits made meanwhile wait for the next sync, so that steady editing cannot starve the pull.
-    let remainingCount = storedProgress.pendingCount;
-    while (remainingCount > 0 && !signal.aborted) {
-      const { changeCount, notices } = await pushBatch(database, api);
-      if (changeCount === 0) return;
-      remainingCount -= changeCount;
-      notices.forEach((notice) => onNotice(notice));
-      await publishStatus();
-    }
-  }
-
-  async function pullAllPages(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
-      const { rowCount, hasMore, notices } = await pullPage(database, api);
-      if (!storedProgress.hasCompletedFirstPull) downloadedRowCount += rowCount;
-      notices.forEach((notice) => onNotice(notice));
-      if (!hasMore) return;
-      await publishStatus();
-    }
-  }
-
-  async function exchangeChanges(signal: AbortSignal): Promise<void> {
-    try {
-      await pushPendingChanges(signal);
-    } catch (error) {
-      // A push that the server refuses must not hide the other devices' edits.
-      if (!isOfflineError(error) && !isUnauthorizedError(error)) await pullAllPages(signal);
-      throw error;
-    }
-    await pullAllPages(signal);
+    publishStatus();
   }
 
   async function runSync(signal: AbortSignal): Promise<void> {
@@ -120,15 +90,15 @@ export function createSyncEngine({
     clearTimeout(timer);
     isSyncQueued = false;
     isSyncing = true;
-    await publishStatus();
+    await refreshStatus();
     try {
-      await exchangeChanges(signal);
+      await exchangeChanges({ database, api, signal, onProgress: refreshStatus, onNotice });
       if (!signal.aborted) failure = null;
     } catch (error) {
       recordFailure(error);
     }
     isSyncing = false;
-    await publishStatus();
+    await refreshStatus();
 
     if (signal.aborted) return;
     if (isUnauthorizedError(failure?.error)) {
@@ -152,7 +122,7 @@ export function createSyncEngine({
   function handleDatabaseEvent({ origin }: DatabaseEvent): void {
     if (origin !== 'local') return;
     // A request in flight can take 15 s, and the pending count must not wait for it.
-    if (isSyncing) void publishStatus();
+    if (isSyncing) void refreshStatus();
     void requestSync();
   }
 
@@ -174,9 +144,9 @@ export function createSyncEngine({
   async function syncNow(): Promise<void> {
     if (failure) failure.count = 0;
     manualSyncCount++;
-    await Promise.all([publishStatus(), requestSync()]);
+    await Promise.all([refreshStatus(), requestSync()]);
     manualSyncCount--;
-    await publishStatus();
+    publishStatus();
   }
 
   return { start, stop, syncNow };

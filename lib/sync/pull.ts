@@ -2,26 +2,25 @@ import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 
-import type { ApiClient } from '@/lib/api/client';
 import type { EntityName, PullResponse } from '@/lib/api/types';
 import type { LocalDatabase } from '@/lib/db/database';
 import type { Row } from '@/lib/db/rows';
 import { selectSyncState, updateSyncState } from '@/lib/db/syncState';
 
-import { clearUnsyncedGroups, removePurgedGroups } from './purgedGroups';
+import { clearUnsyncedGroups, removeOrphanedEntries, removePurgedGroups, type PurgedGroup } from './purgedGroups';
 import { storeServerRows } from './serverRows';
-import type { SyncNotice } from './types';
+import type { SyncApi } from './types';
 
 const GROUP_ENTITIES: EntityName[] = ['group', 'player', 'team', 'rule', 'pointEntry'];
 
 interface PullResult {
   rowCount: number;
   hasMore: boolean;
-  notices: SyncNotice[];
+  purgedGroups: PurgedGroup[];
 }
 
 /** Pulls one page, and stores its rows and its cursor in one transaction. */
-export async function pullPage(database: LocalDatabase, api: Pick<ApiClient, 'pullChanges'>): Promise<PullResult> {
+export async function pullPage(database: LocalDatabase, api: SyncApi): Promise<PullResult> {
   const { cursor } = await database.runQuery(selectSyncState);
   const requestTime = database.getTime();
   const page = await api.pullChanges(cursor);
@@ -35,6 +34,7 @@ export async function pullPage(database: LocalDatabase, api: Pick<ApiClient, 'pu
     }
     const purgedGroups = await removePurgedGroups(connection, page.purgedGroupIds);
     if (purgedGroups.length > 0) changedEntities.push(...GROUP_ENTITIES);
+    if (!page.hasMore && page.purgedGroupIds.length > 0) await removeOrphanedEntries(connection);
     if (!page.hasMore) await clearUnsyncedGroups(connection);
 
     const state = await selectSyncState(connection);
@@ -51,13 +51,7 @@ export async function pullPage(database: LocalDatabase, api: Pick<ApiClient, 'pu
     return { entities: new Set(changedEntities), purgedGroups };
   });
 
-  return {
-    rowCount: sumBy(rowsByEntity, ([, rows]) => rows.length),
-    hasMore: page.hasMore,
-    notices: purgedGroups
-      .filter((group) => group.hasLostEdits)
-      .map((group) => ({ kind: 'groupPurged', groupName: group.name })),
-  };
+  return { rowCount: sumBy(rowsByEntity, ([, rows]) => rows.length), hasMore: page.hasMore, purgedGroups };
 }
 
 function listRowsByEntity(page: PullResponse): [EntityName, Row[]][] {

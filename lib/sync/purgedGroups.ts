@@ -1,6 +1,6 @@
 import { selectJsonRows, type SqlConnection } from '@/lib/db/connection';
 
-interface PurgedGroup {
+export interface PurgedGroup {
   name: string;
   /** Whether another device purged the group while this one had unsynced edits to it. */
   hasLostEdits: 0 | 1;
@@ -36,4 +36,12 @@ export async function removePurgedGroups(connection: SqlConnection, groupIds: st
 /** Call after a pull's last page: if the outbox is empty too, no edit can still turn out to have been dropped. */
 export async function clearUnsyncedGroups(connection: SqlConnection): Promise<void> {
   await connection.runAsync('DELETE FROM unsyncedGroups WHERE NOT EXISTS (SELECT 1 FROM outbox)', []);
+}
+
+/**
+ * Removes the entries of a purged group whose team never arrived or was already rolled back. Call only after a pull's
+ * last page, because on earlier pages an entry can precede its team.
+ */
+export async function removeOrphanedEntries(connection: SqlConnection): Promise<void> {
+  await connection.runAsync('DELETE FROM pointEntries WHERE teamId NOT IN (SELECT id FROM teams)', []);
 }

@@ -1,4 +1,3 @@
-import type { ApiClient } from '@/lib/api/client';
 import type { Change, EntityName, RejectedChange } from '@/lib/api/types';
 import type { SqlConnection } from '@/lib/db/connection';
 import type { LocalDatabase } from '@/lib/db/database';
@@ -6,50 +5,57 @@ import { selectRowsById } from '@/lib/db/rows';
 
 import { removeBatch, selectNextBatch } from './outbox';
 import { storeServerRows } from './serverRows';
-import type { SyncNotice } from './types';
+import type { SyncApi } from './types';
 
-interface PushResult {
-  changeCount: number;
-  notices: SyncNotice[];
+export interface Rejection {
+  code: RejectedChange['code'];
+  /** The name that the row had on this device, if its entity has one. */
+  name: string | null;
 }
 
 /** Pushes the oldest pending changes. They leave the outbox only once the server has answered for them. */
-export async function pushBatch(database: LocalDatabase, api: Pick<ApiClient, 'pushChanges'>): Promise<PushResult> {
+export async function pushBatch(
+  database: LocalDatabase,
+  api: SyncApi,
+): Promise<{ changeCount: number; rejections: Rejection[] }> {
   const batch = await database.runQuery(selectNextBatch);
-  if (batch.length === 0) return { changeCount: 0, notices: [] };
+  if (batch.length === 0) return { changeCount: 0, rejections: [] };
 
   const { rejectedChanges } = await api.pushChanges(batch);
-  const { names } = await database.runSyncTransaction(async (connection) => {
-    await removeBatch(connection, batch);
-    return rollBackChanges(connection, batch, rejectedChanges);
+  const rejectedChangeById = new Map(
+    rejectedChanges.map((rejectedChange) => [rejectedChange.changeId, rejectedChange]),
+  );
+  const changesToRollBack = batch.flatMap((change) => {
+    const rejectedChange = rejectedChangeById.get(change.changeId);
+    return rejectedChange ? { ...change, ...rejectedChange } : [];
   });
-  return {
-    changeCount: batch.length,
-    notices:
-      rejectedChanges.length > 0 ? [{ kind: 'changesRejected', changeCount: rejectedChanges.length, names }] : [],
-  };
+
+  const { rejections } = await database.runSyncTransaction(async (connection) => {
+    await removeBatch(connection, batch);
+    return rollBackChanges(connection, changesToRollBack);
+  });
+  return { changeCount: batch.length, rejections };
 }
 
-/** Restores the server's version of each rejected row, and returns the names that those rows had on this device. */
+/** Restores the server's version of each rejected row, or removes the row if the server has none. */
 async function rollBackChanges(
   connection: SqlConnection,
-  batch: Change[],
-  rejections: RejectedChange[],
-): Promise<{ entities: Set<EntityName>; names: string[] }> {
-  const serverRowByChangeId = new Map(rejections.map(({ changeId, row }) => [changeId, row]));
-  const rejectedChanges = batch.filter((change) => serverRowByChangeId.has(change.changeId));
+  rejectedChanges: (Change & RejectedChange)[],
+): Promise<{ entities: Set<EntityName>; rejections: Rejection[] }> {
   const entities = new Set(rejectedChanges.map((change) => change.entity));
-  const names = new Set<string>();
+  const rejections: Rejection[] = [];
 
   for (const entity of entities) {
     const changes = rejectedChanges.filter((change) => change.entity === entity);
     const ids = changes.map((change) => change.id);
-    for (const row of (await selectRowsById(connection, entity, ids)).values()) {
-      if ('name' in row) names.add(row.name);
+    const localRows = await selectRowsById(connection, entity, ids);
+    for (const { id, code } of changes) {
+      const localRow = localRows.get(id);
+      rejections.push({ code, name: localRow && 'name' in localRow ? localRow.name : null });
     }
-    const serverRows = changes.flatMap((change) => serverRowByChangeId.get(change.changeId) ?? []);
-    const absentIds = changes.flatMap((change) => (serverRowByChangeId.get(change.changeId) ? [] : change.id));
+    const serverRows = changes.flatMap((change) => change.row ?? []);
+    const absentIds = changes.filter((change) => change.row === null).map((change) => change.id);
     await storeServerRows(connection, entity, serverRows, absentIds);
   }
-  return { entities, names: [...names] };
+  return { entities, rejections };
 }

@@ -13,9 +13,8 @@ export function isOfflineError(error: unknown): boolean {
   return error.code === 'network' || error.code === 'timeout' || isCaptivePortal;
 }
 
-/** Whether our own server, and not a proxy, refused the session. */
 export function isUnauthorizedError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401 && error.code !== 'invalidResponse';
+  return error instanceof ApiError && error.code === 'unauthorized';
 }
 
 /** Returns the delay after `failureCount` consecutive failures, the last being `error`: capped exponential, with jitter. */

@@ -1,3 +1,7 @@
+import type { ApiClient } from '@/lib/api/client';
+
+export type SyncApi = Pick<ApiClient, 'pushChanges' | 'pullChanges'>;
+
 export interface SyncStatus {
   state: 'synced' | 'syncing' | 'pending' | 'offline' | 'failed';
   pendingCount: number;

@@ -1,0 +1,56 @@
+import { v5 } from 'uuid';
+
+import { assignPlayers, listPlayers } from '@/lib/db/players';
+import { addPoints } from '@/lib/db/pointEntries';
+import { addTeam, deleteTeam, listTeams, updateTeam } from '@/lib/db/teams';
+
+import { openSeededDatabase } from './builders';
+
+it('adds two teams, with ids derived from their order, for two concurrent calls', async () => {
+  const { database, groupId } = await openSeededDatabase({ teamCount: 0 });
+
+  await Promise.all([addTeam(database, groupId), addTeam(database, groupId)]);
+
+  expect(await listTeams(database, groupId)).toMatchObject([
+    { id: v5('0', groupId), name: 'Red', points: 0 },
+    { id: v5('1', groupId), name: 'Blue', points: 0 },
+  ]);
+});
+
+it('refuses the 101st team', async () => {
+  const { database, groupId } = await openSeededDatabase({ teamCount: 100 });
+
+  await expect(addTeam(database, groupId)).rejects.toThrow('received 101');
+});
+
+it("reuses a deleted team's order without its name, points or members", async () => {
+  const { database, groupId, playerIds, teamIds } = await openSeededDatabase({ playerNames: ['Ada'] });
+  await updateTeam(database, teamIds[0], { name: 'Lions' });
+  await addPoints(database, teamIds[0], 5, null);
+  await deleteTeam(database, teamIds[0]);
+  await assignPlayers(database, [{ playerId: playerIds[0], teamId: teamIds[0] }]);
+
+  await addTeam(database, groupId);
+
+  expect(await listTeams(database, groupId)).toMatchObject([{ name: 'Red', points: 0 }, { name: 'Blue' }]);
+  expect(await listPlayers(database, groupId)).toMatchObject([{ teamId: null }]);
+});
+
+it('restores a deleted team with its members and points on undo', async () => {
+  const { database, groupId, playerIds, teamIds } = await openSeededDatabase({ playerNames: ['Ada'], teamCount: 1 });
+  await assignPlayers(database, [{ playerId: playerIds[0], teamId: teamIds[0] }]);
+  await addPoints(database, teamIds[0], 5, null);
+
+  const undo = await deleteTeam(database, teamIds[0]);
+  expect(await listTeams(database, groupId)).toEqual([]);
+
+  await undo();
+  expect(await listTeams(database, groupId)).toMatchObject([{ points: 5, deletedAt: null }]);
+  expect(await listPlayers(database, groupId)).toMatchObject([{ teamId: teamIds[0] }]);
+});
+
+it.each([{ name: 'x'.repeat(41) }, { colour: 'red' }, { colour: '#FFF' }])('refuses the update %j', async (fields) => {
+  const { database, teamIds } = await openSeededDatabase();
+
+  await expect(updateTeam(database, teamIds[0], fields)).rejects.toThrow(RangeError);
+});
