@@ -19,6 +19,7 @@ const MAX_TIMESTAMP = Date.parse('9999-12-31T23:59:59.999Z');
 
 const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP).describe('Milliseconds since the Unix epoch.');
 
+/** Each parent precedes its children: a push applies the entities in this order. */
 export const entitySchema = z.enum(['user', 'group', 'player', 'team', 'rule', 'preset', 'pointEntry']);
 export type Entity = z.infer<typeof entitySchema>;
 
@@ -45,7 +46,7 @@ export const pushRequestSchema = z.object({ changes: z.array(changeSchema).max(M
 /** The part of a push that must be valid as a whole. Each change is then validated, and rejected, alone. */
 export const pushEnvelopeSchema = pushRequestSchema.extend({ changes: z.array(z.unknown()) });
 
-const rejectedChangeSchema = z
+export const rejectedChangeSchema = z
   .object({
     changeId: z.string().describe('Empty if the change had no valid changeId.'),
     code: z.enum(['invalidChange', 'rowNotFound', 'parentNotFound', 'immutableField', 'groupNotDeleted']),

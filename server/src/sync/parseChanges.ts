@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { ENTITY_DEFINITIONS } from './entities.js';
+import { changeSchema, type Change, type RejectedChange } from './schemas.js';
+
+/** Reads what it can of an invalid change, so that the reply can name the change and carry its row. */
+const changeReferenceSchema = z
+  .object({
+    changeId: changeSchema.shape.changeId.catch(''),
+    entity: changeSchema.shape.entity.nullable().catch(null),
+    id: changeSchema.shape.id.nullable().catch(null),
+  })
+  .catch({ changeId: '', entity: null, id: null });
+
+export type Rejection = z.infer<typeof changeReferenceSchema> & { code: RejectedChange['code'] };
+
+function parseChange(input: unknown): Change | null {
+  const { data: change } = changeSchema.safeParse(input);
+  if (!change) return null;
+
+  const { schemas, defaults } = ENTITY_DEFINITIONS[change.entity];
+  const inputFields = change.operation === 'create' ? { ...defaults, ...change.fields } : change.fields;
+  const fields = schemas[change.operation]?.safeParse(inputFields).data;
+  return fields ? { ...change, fields } : null;
+}
+
+/** Splits a push into its valid changes, with defaults filled in and unknown fields removed, and its invalid ones. */
+export function parseChanges(inputs: unknown[]): { changes: Change[]; rejections: Rejection[] } {
+  const changes: Change[] = [];
+  const rejections: Rejection[] = [];
+  for (const input of inputs) {
+    const change = parseChange(input);
+    if (change) changes.push(change);
+    else rejections.push({ ...changeReferenceSchema.parse(input), code: 'invalidChange' });
+  }
+  return { changes, rejections };
+}
