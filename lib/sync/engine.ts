@@ -71,8 +71,7 @@ export function createSyncEngine({
     onStatusChange(status);
   }
 
-  async function refreshStatus(pulledRowCount = 0): Promise<void> {
-    if (!storedProgress.hasCompletedFirstPull) downloadedRowCount += pulledRowCount;
+  async function refreshStatus(): Promise<void> {
     try {
       const [pendingCount, state] = await Promise.all([
         countPendingChanges(database),
@@ -85,6 +84,12 @@ export function createSyncEngine({
     publishStatus();
   }
 
+  function handleProgress(pulledRowCount: number): Promise<void> {
+    if (!storedProgress.hasCompletedFirstPull) downloadedRowCount += pulledRowCount;
+    if (isOfflineError(failure?.error)) failure = null;
+    return refreshStatus();
+  }
+
   async function runSync(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
     clearTimeout(timer);
@@ -92,7 +97,7 @@ export function createSyncEngine({
     isSyncing = true;
     await refreshStatus();
     try {
-      await exchangeChanges({ database, api, signal, onProgress: refreshStatus, onNotice });
+      await exchangeChanges({ database, api, signal, onProgress: handleProgress, onNotice });
       if (!signal.aborted) failure = null;
     } catch (error) {
       recordFailure(error);

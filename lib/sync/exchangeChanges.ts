@@ -4,7 +4,6 @@ import type { LocalDatabase } from '@/lib/db/database';
 
 import { countPendingChanges } from './outbox';
 import { pullPage } from './pull';
-import type { PurgedGroup } from './purgedGroups';
 import { pushBatch, type Rejection } from './push';
 import { isOfflineError, isUnauthorizedError } from './retryPolicy';
 import type { SyncApi, SyncNotice } from './types';
@@ -22,7 +21,6 @@ interface ExchangeOptions {
 /** Pushes the pending changes and then pulls every page, one request at a time. */
 export async function exchangeChanges({ database, api, signal, onProgress, onNotice }: ExchangeOptions): Promise<void> {
   const rejections: Rejection[] = [];
-  const purgedGroups: PurgedGroup[] = [];
 
   async function pushPendingChanges(): Promise<void> {
     // Edits made meanwhile wait for the next sync, so that steady editing cannot starve the pull.
@@ -39,7 +37,9 @@ export async function exchangeChanges({ database, api, signal, onProgress, onNot
   async function pullAllPages(): Promise<void> {
     while (!signal.aborted) {
       const page = await pullPage(database, api);
-      purgedGroups.push(...page.purgedGroups);
+      for (const { name, hasLostEdits } of page.purgedGroups) {
+        if (hasLostEdits) onNotice({ kind: 'groupPurged', groupName: name });
+      }
       await onProgress(page.rowCount);
       if (!page.hasMore) return;
     }
@@ -53,22 +53,9 @@ export async function exchangeChanges({ database, api, signal, onProgress, onNot
     });
     await pullAllPages();
   } finally {
-    buildNotices(rejections, purgedGroups).forEach((notice) => onNotice(notice));
+    if (rejections.length > 0) {
+      const names = uniq(rejections.flatMap(({ name }) => name ?? []));
+      onNotice({ kind: 'changesRejected', changeCount: rejections.length, names });
+    }
   }
-}
-
-function buildNotices(rejections: Rejection[], purgedGroups: PurgedGroup[]): SyncNotice[] {
-  const notices = purgedGroups
-    .filter((group) => group.hasLostEdits)
-    .map((group): SyncNotice => ({ kind: 'groupPurged', groupName: group.name }));
-
-  // The server no longer has a purged group's rows, and the purge notice already explains those rejections.
-  const unexplainedRejections = rejections.filter(
-    ({ code }) => purgedGroups.length === 0 || (code !== 'rowNotFound' && code !== 'parentNotFound'),
-  );
-  if (unexplainedRejections.length > 0) {
-    const names = uniq(unexplainedRejections.flatMap(({ name }) => name ?? []));
-    notices.push({ kind: 'changesRejected', changeCount: unexplainedRejections.length, names });
-  }
-  return notices;
 }

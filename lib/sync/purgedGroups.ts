@@ -39,8 +39,8 @@ export async function clearUnsyncedGroups(connection: SqlConnection): Promise<vo
 }
 
 /**
- * Removes the entries of a purged group whose team never arrived or was already rolled back. Call only after a pull's
- * last page, because on earlier pages an entry can precede its team.
+ * Removes the entries whose team never arrived, its group having been purged between two pages. Call only after a
+ * pull's last page, because on earlier pages an entry can precede its team.
  */
 export async function removeOrphanedEntries(connection: SqlConnection): Promise<void> {
   await connection.runAsync('DELETE FROM pointEntries WHERE teamId NOT IN (SELECT id FROM teams)', []);

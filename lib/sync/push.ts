@@ -8,7 +8,6 @@ import { storeServerRows } from './serverRows';
 import type { SyncApi } from './types';
 
 export interface Rejection {
-  code: RejectedChange['code'];
   /** The name that the row had on this device, if its entity has one. */
   name: string | null;
 }
@@ -49,9 +48,9 @@ async function rollBackChanges(
     const changes = rejectedChanges.filter((change) => change.entity === entity);
     const ids = changes.map((change) => change.id);
     const localRows = await selectRowsById(connection, entity, ids);
-    for (const { id, code } of changes) {
+    for (const id of ids) {
       const localRow = localRows.get(id);
-      rejections.push({ code, name: localRow && 'name' in localRow ? localRow.name : null });
+      rejections.push({ name: localRow && 'name' in localRow ? localRow.name : null });
     }
     const serverRows = changes.flatMap((change) => change.row ?? []);
     const absentIds = changes.filter((change) => change.row === null).map((change) => change.id);

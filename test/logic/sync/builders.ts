@@ -5,6 +5,8 @@ import { createSyncEngine, type SyncNotice, type SyncStatus } from '@/lib/sync';
 
 import { openTestDatabase } from '../db/builders';
 
+const createdAt = '2027-01-01T00:00:00.000Z';
+
 export function buildPage(overrides: Partial<PullResponse> = {}): PullResponse {
   const rows = { user: null, groups: [], players: [], teams: [], rules: [], presets: [], pointEntries: [] };
   return {
@@ -21,7 +23,6 @@ export function buildPage(overrides: Partial<PullResponse> = {}): PullResponse {
 export function buildServerGroup(
   overrides: Partial<PullResponse['groups'][number]> = {},
 ): PullResponse['groups'][number] {
-  const createdAt = '2027-01-01T00:00:00.000Z';
   return {
     id: randomUUID(),
     ownerId: randomUUID(),
@@ -32,6 +33,19 @@ export function buildServerGroup(
     deletedAt: null,
     purgeAt: null,
     ...overrides,
+  };
+}
+
+export function buildServerPointEntry(): PullResponse['pointEntries'][number] {
+  return {
+    id: randomUUID(),
+    teamId: randomUUID(),
+    delta: 1,
+    reason: null,
+    createdByDevice: 'tablet',
+    createdAt,
+    updatedAt: createdAt,
+    deletedAt: null,
   };
 }
 

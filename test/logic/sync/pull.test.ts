@@ -1,9 +1,10 @@
 import { ApiError } from '@/lib/api/ApiError';
 import { createGroup, getGroup, renameGroup } from '@/lib/db/groups';
 import { addPoints } from '@/lib/db/pointEntries';
+import { selectRowsById } from '@/lib/db/rows';
 
 import { listOutbox, seedGroup } from '../db/builders';
-import { buildPage, buildServerGroup, createTestEngine } from './builders';
+import { buildPage, buildServerGroup, buildServerPointEntry, createTestEngine } from './builders';
 
 it('reports the progress of the first pull', async () => {
   const { api, engine, statuses } = await createTestEngine();
@@ -76,6 +77,20 @@ it("discards only a purged group's pending changes", async () => {
   await engine.syncNow();
 
   expect(await listOutbox(database)).toMatchObject([{ fields: { name: 'Quiz night' } }]);
+});
+
+it('removes a pulled entry whose team was purged before its page arrived', async () => {
+  const { database, api, engine } = await createTestEngine();
+  const entry = buildServerPointEntry();
+  api.pullChanges
+    .mockResolvedValueOnce(buildPage({ pointEntries: [entry], hasMore: true }))
+    .mockResolvedValueOnce(buildPage({ purgedGroupIds: [buildServerGroup().id] }));
+
+  await engine.syncNow();
+
+  expect(await database.runQuery((connection) => selectRowsById(connection, 'pointEntry', [entry.id]))).toEqual(
+    new Map(),
+  );
 });
 
 it.each([

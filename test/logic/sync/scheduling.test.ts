@@ -146,6 +146,16 @@ it('pushes within 4 s of the end of a long outage, with no reconnect event', asy
   expect(statuses.at(-1)).toMatchObject({ state: 'synced', pendingCount: 0 });
 });
 
+it('leaves the offline state at the first reply of a long download', async () => {
+  const { api, engine, statuses } = await createTestEngine();
+  api.pullChanges.mockRejectedValueOnce(new ApiError('network')).mockImplementation(delayPage(1000, { hasMore: true }));
+
+  engine.start();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(statuses.map((status) => status.state)).toEqual(['syncing', 'offline', 'syncing']);
+});
+
 it('resets the backoff on syncNow', async () => {
   const { api, engine } = await startTestEngine();
   api.pullChanges.mockRejectedValue(new ApiError('internalError', { status: 500 }));
