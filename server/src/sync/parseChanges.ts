@@ -11,7 +11,9 @@ const changeReferenceSchema = z
   })
   .catch({ changeId: '', entity: null, id: null });
 
-export type Rejection = z.infer<typeof changeReferenceSchema> & { code: RejectedChange['code'] };
+/** `index` is the position in the push. */
+export type IndexedChange = Change & { index: number };
+export type Rejection = z.infer<typeof changeReferenceSchema> & { index: number; code: RejectedChange['code'] };
 
 function parseChange(input: unknown): Change | null {
   const { data: change } = changeSchema.safeParse(input);
@@ -24,13 +26,13 @@ function parseChange(input: unknown): Change | null {
 }
 
 /** Splits a push into its valid changes, with defaults filled in and unknown fields removed, and its invalid ones. */
-export function parseChanges(inputs: unknown[]): { changes: Change[]; rejections: Rejection[] } {
-  const changes: Change[] = [];
+export function parseChanges(inputs: unknown[]): { changes: IndexedChange[]; rejections: Rejection[] } {
+  const changes: IndexedChange[] = [];
   const rejections: Rejection[] = [];
-  for (const input of inputs) {
+  for (const [index, input] of inputs.entries()) {
     const change = parseChange(input);
-    if (change) changes.push(change);
-    else rejections.push({ ...changeReferenceSchema.parse(input), code: 'invalidChange' });
+    if (change) changes.push({ ...change, index });
+    else rejections.push({ ...changeReferenceSchema.parse(input), index, code: 'invalidChange' });
   }
   return { changes, rejections };
 }

@@ -3,7 +3,7 @@ import { runTransaction } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
 import { ENTITY_DEFINITIONS, getParentId } from './entities.js';
 import { findRejectionCode, mergeChange, type StoredRow } from './mergeChange.js';
-import { parseChanges, type Rejection } from './parseChanges.js';
+import { parseChanges, type IndexedChange, type Rejection } from './parseChanges.js';
 import { dropPurgedRows, purgeGroups } from './purge.js';
 import { loadRows, lockUser, raiseMaxTimestamp, saveRows, type UserTransaction } from './queries.js';
 import { entitySchema, rejectedChangeSchema, type Change, type Entity, type RejectedChange } from './schemas.js';
@@ -22,7 +22,7 @@ async function loadParents(
 async function applyEntityChanges(
   transaction: UserTransaction,
   entity: Entity,
-  changes: Change[],
+  changes: IndexedChange[],
 ): Promise<Rejection[]> {
   const rows = await loadRows(
     transaction,
@@ -73,7 +73,7 @@ async function attachRows(transaction: UserTransaction, rejections: Rejection[])
   );
 }
 
-/** Applies a push in one transaction, parents before children, and returns the changes that it rejects. */
+/** Applies a push in one transaction, parents before children, and returns its rejected changes in the order sent. */
 export async function pushChanges(pool: Pool, userId: string, inputs: unknown[]): Promise<RejectedChange[]> {
   const { changes, rejections } = parseChanges(inputs);
 
@@ -85,6 +85,7 @@ export async function pushChanges(pool: Pool, userId: string, inputs: unknown[])
       const entityChanges = changes.filter((change) => change.entity === entity);
       if (entityChanges.length > 0) rejections.push(...(await applyEntityChanges(transaction, entity, entityChanges)));
     }
+    rejections.sort((a, b) => a.index - b.index);
     return attachRows(transaction, rejections);
   });
 }
