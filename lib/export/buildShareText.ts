@@ -10,7 +10,7 @@ import {
 
 /** Returns the teams as plain text for a group chat. Points appear once any team has some. */
 export function buildShareText(sheet: TeamSheet, labels: ExportLabels, options: ExportOptions = {}): string {
-  const { groupName, date, teams, unassignedPlayers } = sortPlayers(sheet, labels.locale);
+  const { groupName, date, teams, unassignedPlayers } = sortPlayers(sheet);
   const hasPoints = teams.some((team) => team.points !== 0);
 
   function formatPlayer(player: SheetPlayer): string {

@@ -14,7 +14,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const COLUMN_WIDTHS = [32, 20, 18, 12, 12, 12];
 
 function buildRows(sheet: TeamSheet, labels: ExportLabels, { includeGenderAndStrength }: ExportOptions): Row[] {
-  const { teams, unassignedPlayers } = sortPlayers(sheet, labels.locale);
+  const { teams, unassignedPlayers } = sortPlayers(sheet);
   const { columns } = labels;
   // F and M in every language, since the import recognizes no translated gender.
   const genderCells = { female: 'F', male: 'M', other: labels.genders.other, unset: null };

@@ -20,8 +20,10 @@ interface RenderContext {
 }
 
 /** The lines of names that fit below the title on a Letter page. A longer card is allowed to break across pages. */
-const MAX_CARD_LINE_COUNT = 20;
+const MAX_CARD_LINE_COUNT = 18;
 const CHARACTERS_PER_LINE = 24;
+const DOUBLE_WIDTH_CHARACTERS = /[\u2E80-\uD7AF]/g;
+const LONG_HEADING_LENGTH = 22;
 const WIDE_CARD_COLUMN_COUNT = 3;
 
 const BRAND_MARK = `<svg viewBox="0 0 100 100" aria-hidden="true"><g transform="translate(7 0) skewX(-8)">
@@ -36,11 +38,17 @@ function renderName(name: string): string {
   return `<bdi>${escapeHtml(name)}</bdi>`;
 }
 
+function renderHeading(tagName: 'h1' | 'h2', name: string): string {
+  const attributes = name.length > LONG_HEADING_LENGTH ? ' class="long"' : '';
+  return `<${tagName}${attributes}>${renderName(name)}</${tagName}>`;
+}
+
 /** Estimates the height of `players` in one column. The smaller line of details counts as half a line. */
 function estimateLineCount(players: SheetPlayer[], { labels, options }: RenderContext): number {
   return sumBy(players, (player) => {
     const hasDetails = listPlayerDetails(player, labels, options).length > 0;
-    return Math.ceil(player.name.length / CHARACTERS_PER_LINE) + (hasDetails ? 0.5 : 0);
+    const nameWidth = player.name.length + (player.name.match(DOUBLE_WIDTH_CHARACTERS)?.length ?? 0);
+    return Math.ceil(nameWidth / CHARACTERS_PER_LINE) + (hasDetails ? 0.5 : 0);
   });
 }
 
@@ -68,7 +76,7 @@ function renderTable(
     return `<tr>${cells.join('')}${'<td></td>'.repeat(columnCount - players.length)}</tr>`;
   });
   return `<table>
-<thead><tr><th colspan="${columnCount}"><h2>${renderName(name)}</h2>
+<thead><tr><th colspan="${columnCount}">${renderHeading('h2', name)}
 <div class="split"><span class="count">${escapeHtml(formatPlayerCount(members.length))}</span>${pointsHtml}</div>
 </th></tr></thead>
 <tbody>${rows.join('\n')}</tbody>
@@ -103,7 +111,7 @@ function renderUnassignedPlayers(players: SheetPlayer[], context: RenderContext)
 
 /** Returns the self-contained page that is printed or saved as a PDF. */
 export function buildTeamsHtml(sheet: TeamSheet, labels: ExportLabels, options: ExportOptions = {}): string {
-  const { groupName, date, teams, unassignedPlayers } = sortPlayers(sheet, labels.locale);
+  const { groupName, date, teams, unassignedPlayers } = sortPlayers(sheet);
   const playerCount = sumBy(teams, (team) => team.members.length) + unassignedPlayers.length;
   const summary = [
     formatLongDate(date, labels.locale),
@@ -121,7 +129,7 @@ export function buildTeamsHtml(sheet: TeamSheet, labels: ExportLabels, options: 
 </head>
 <body>
 <header class="split">
-<div><h1>${renderName(groupName)}</h1><p class="summary">${escapeHtml(summary)}</p></div>
+<div>${renderHeading('h1', groupName)}<p class="summary">${escapeHtml(summary)}</p></div>
 <div class="brand">${BRAND_MARK}${escapeHtml(labels.appName)}</div>
 </header>
 ${renderTeams(teams, { labels, options })}

@@ -29,7 +29,9 @@ h1, h2, .points {
 /* Arabic and Chinese fonts have no italic, and a synthetic slant distorts them. */
 h1, h2 { font-style: italic; font-synthesis: weight; text-transform: uppercase; }
 h1 { font-size: 28pt; }
+h1.long { font-size: 20pt; }
 h2 { font-size: 15pt; }
+.card h2.long { font-size: 11pt; }
 
 .split { display: table; width: 100%; }
 .split > * { display: table-cell; vertical-align: middle; }
@@ -45,7 +47,7 @@ header { margin-bottom: 14pt; padding-bottom: 10pt; border-bottom: 2pt solid var
 .columns-2 .card { width: 48.8%; }
 .columns-3 .card { width: 31.75%; }
 .columns-2 h2 { font-size: 19pt; }
-.columns-2 .player { padding: 5pt 0; font-size: 12.5pt; }
+.columns-2 .player { padding: 4pt 0; font-size: 12pt; }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 thead { break-after: avoid; page-break-after: avoid; }
@@ -58,7 +60,8 @@ th {
   text-align: left;
 }
 .empty th { border-radius: 8pt; }
-.count { font-size: 9pt; }
+.count { font-size: 9pt; font-weight: 600; }
+.count, .points { vertical-align: baseline; }
 .points { font-size: 11pt; text-align: right; white-space: nowrap; }
 
 td { padding: 0 10pt; border-bottom: 0.75pt solid var(--divider); vertical-align: top; }

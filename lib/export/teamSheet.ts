@@ -1,6 +1,11 @@
+import sortBy from 'lodash/sortBy';
+
+import type { Gender } from '@/lib/api/types';
+import { createSortKey } from '@/lib/db/sortKey';
+
 export interface SheetPlayer {
   name: string;
-  gender: 'female' | 'male' | 'other' | 'unset';
+  gender: Gender;
   strength: number;
   active: boolean;
 }
@@ -23,7 +28,7 @@ export interface TeamSheet {
 
 /** The words of an export, in the organiser's language. */
 export interface ExportLabels {
-  /** A BCP 47 tag such as "en-GB", which formats the date and sorts the names. */
+  /** A BCP 47 tag such as "en-GB", which formats the date. */
   locale: string;
   appName: string;
   /** Names the worksheet, so it has at most 31 characters. */
@@ -31,7 +36,7 @@ export interface ExportLabels {
   unassigned: string;
   active: string;
   inactive: string;
-  genders: Record<'female' | 'male' | 'other', string>;
+  genders: Record<Exclude<Gender, 'unset'>, string>;
   columns: Record<'name' | 'team' | 'points' | 'status' | 'gender' | 'strength', string>;
   formatTeamCount: (count: number) => string;
   formatPlayerCount: (count: number) => string;
@@ -44,10 +49,8 @@ export interface ExportOptions {
 }
 
 /** Returns `sheet` with its players in alphabetical order, because deal order reveals their ranking. */
-export function sortPlayers(sheet: TeamSheet, locale: string): TeamSheet {
-  const collator = new Intl.Collator(locale, { numeric: true });
-  const sortByName = (players: SheetPlayer[]): SheetPlayer[] =>
-    [...players].sort((first, second) => collator.compare(first.name, second.name));
+export function sortPlayers(sheet: TeamSheet): TeamSheet {
+  const sortByName = (players: SheetPlayer[]): SheetPlayer[] => sortBy(players, (player) => createSortKey(player.name));
   return {
     ...sheet,
     teams: sheet.teams.map((team) => ({ ...team, members: sortByName(team.members) })),

@@ -13,9 +13,9 @@ export function isAlphabetic(cell: string): boolean {
   return /^\s*\p{L}[^\d@]*$/u.test(cell);
 }
 
-/** Accepts a decimal point or a decimal comma. Returns null for a blank or non-numeric cell. */
+/** Accepts a decimal comma and full-width digits. Returns null for a blank or non-numeric cell. */
 export function parseNumber(cell: string): number | null {
-  const value = Number(cell.replace(',', '.'));
+  const value = Number(cell.normalize('NFKC').replace(',', '.'));
   return isFilled(cell) && Number.isFinite(value) ? value : null;
 }
 

@@ -57,8 +57,8 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   [
     'unused',
     buildPattern(
-      'id|no|number|email(address)?|username|phone|team(points)?|groups?|class|grade|age|date(birth)?|dob|notes|status',
-      'numero|correo(electronico)?|telefono|equipo|grupo|clase|curso|edad|fecha(nacimiento)?|estado',
+      'id|no|number|email(address)?|username|phone|team|(team)?points|groups?|class|grade|age|date(birth)?|dob|notes|status',
+      'numero|correo(electronico)?|telefono|equipo|puntos(equipo)?|grupo|clase|curso|edad|fecha(nacimiento)?|estado',
       'courriel|telephone|equipe|groupe|classe|datenaissance',
       'nr|nummer|telefon|mannschaft|gruppe|klasse|alter|geburtsdatum',
     ),

@@ -21,8 +21,8 @@ const ANNOTATION = new RegExp(
     `^(${FOOTER_START})[ :]`,
     `^\\(?\\d+ (${PEOPLE})`,
     '^(page|página|seite) \\d',
-    // A labelled value ("Teacher: Ms Cole"), a comment, a horizontal rule, or text with a full date.
-    ': |^# |^[-=_*]{3}|\\d[./-]\\d\\d?[./-]\\d\\d',
+    // A labelled value ("Teacher: Ms Cole"), a comment, a rule or code fence, or text with a full date.
+    ': |^# |^[-=_*`]{3}|\\d[./-]\\d\\d?[./-]\\d\\d',
   ].join('|'),
   'i',
 );

@@ -31,11 +31,14 @@ const COMMON_ENCODINGS = [
   'windows-1256', // Arabic
 ];
 const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
+// A Windows encoding decodes the bytes that it leaves unassigned as C1 control characters.
+const UNASSIGNED_BYTE = /[\u0080-\u009F]/;
 
 function readInCommonEncodings(bytes: Uint8Array): DecodedFile[] {
   return COMMON_ENCODINGS.flatMap((encoding) => {
     try {
-      return [{ encoding, rows: readSpreadsheet(bytes, { encoding }).rows }];
+      const { rows } = readSpreadsheet(bytes, { encoding });
+      return rows.flat().some((cell) => UNASSIGNED_BYTE.test(cell)) ? [] : [{ encoding, rows }];
     } catch (error) {
       if (error instanceof ImportError && error.code === 'unknownEncoding') return [];
       throw error;

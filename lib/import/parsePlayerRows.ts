@@ -1,5 +1,6 @@
 import findLastIndex from 'lodash/findLastIndex';
 
+import type { Gender } from '@/lib/api/types';
 import { DEFAULT_STRENGTH } from '@/lib/limits';
 
 import { isFilled, joinCells, parseGender, parseStrength } from './cellValues';
@@ -11,7 +12,7 @@ import type { ColumnMapping } from './suggestColumnMapping';
 
 export interface ImportedPlayer {
   name: string;
-  gender: 'female' | 'male' | 'unset';
+  gender: Gender;
   strength: number;
 }
 

@@ -61,6 +61,13 @@ function parseWorkbook(data: Uint8Array | string): WorkBook {
   }
 }
 
+/** An unclosed quoted cell would silently absorb the rows below it. */
+function hasUnclosedQuote(text: string, delimiter: Delimiter): boolean {
+  const lastQuotedCell = text.match(new RegExp(`(?:^|[${delimiter}\r\n])(?:"[^"]*"?)+`, 'g'))?.at(-1) ?? '';
+  const quoteCount = lastQuotedCell.split('"').length - 1;
+  return quoteCount % 2 === 1;
+}
+
 function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }: TextOptions): ParsedWorkbook {
   const text = legacyHookDecode(bytes, encoding);
   if (text.includes('\0') || OTHER_DOCUMENT_START.test(text)) {
@@ -77,6 +84,8 @@ function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }:
   const body = text.replace(DELIMITER_DECLARATION, '');
   const delimiter =
     options.delimiter ?? DELIMITERS.find((candidate) => candidate === declaredDelimiter) ?? suggestDelimiter(body);
+  if (hasUnclosedQuote(body, delimiter)) throw new ImportError('unreadable', 'text has an unclosed quoted cell');
+
   // Unlike the FS option, a declaration also stops SheetJS from taking a first cell of "ID" or "TABLE" for a signature.
   return { workbook: parseWorkbook(`sep=${delimiter}\n${body}`), delimiter, unescapeCell: unescapeCsvText };
 }

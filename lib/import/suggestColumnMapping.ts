@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
 
 import { MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 
@@ -10,7 +11,7 @@ import { SAMPLE_ROW_COUNT } from './limits';
 /** Every index is zero-based. */
 export interface ColumnMapping {
   headerRowIndex: number | null;
-  /** The cells of these columns are joined with a space, in this order. */
+  /** The cells of these columns are joined with a space, in this order. Empty when no column looks like names. */
   nameColumnIndexes: number[];
   genderColumnIndex: number | null;
   strengthColumnIndex: number | null;
@@ -22,6 +23,9 @@ interface Column {
   /** The filled cells among the first data rows. */
   cells: string[];
 }
+
+/** Names repeat, so a name column need only score this fraction of the best column's score. */
+const MIN_NAME_SCORE_RATIO = 0.7;
 
 function listColumns(rows: string[][], headerRowIndex: number | null): Column[] {
   const header = headerRowIndex === null ? [] : (rows[headerRowIndex] ?? []);
@@ -41,8 +45,11 @@ function matchesMostCells({ cells }: Column, predicate: (cell: string) => boolea
 }
 
 function containsGenders(column: Column): boolean {
-  const hasClothingSizes = column.cells.some((cell) => /^x*[sl]$/i.test(cell));
-  return !hasClothingSizes && matchesMostCells(column, (cell) => parseGender(cell) !== null);
+  return matchesMostCells(column, (cell) => parseGender(cell) !== null);
+}
+
+function containsFemale({ cells }: Column): boolean {
+  return cells.some((cell) => parseGender(cell) === 'female');
 }
 
 function containsStrengths(column: Column): boolean {
@@ -73,16 +80,19 @@ function findNameColumnsByHeader(columns: Column[]): Column[] {
   return firstName ? [firstName, name] : [name, ...lastNames];
 }
 
-function countDistinctNames({ cells }: Column): number {
-  return new Set(cells.filter((cell) => isAlphabetic(cell) && parseGender(cell) === null)).size;
+/** Counts distinct cells that can be names. Those without digits count twice, to outrank codes such as "S12". */
+function scoreNameColumn({ cells }: Column): number {
+  const names = uniq(cells).filter((cell) => /^\p{L}[^@]*$/u.test(cell));
+  return names.length + names.filter(isAlphabetic).length;
 }
 
 /** Returns the leftmost column of varied text, with its neighbour when the two look like first and last names. */
 function findNameColumnsByContent(columns: Column[]): Column[] {
-  const maxNameCount = Math.max(0, ...columns.map(countDistinctNames));
-  const [first, second] = columns.filter(
-    (column) => column.cells.length > 0 && countDistinctNames(column) >= maxNameCount * 0.7,
+  const candidates = columns.filter(
+    (column) => column.cells.length > 0 && !containsGenders(column) && !containsStrengths(column),
   );
+  const minScore = Math.max(...candidates.map(scoreNameColumn)) * MIN_NAME_SCORE_RATIO;
+  const [first, second] = candidates.filter((column) => scoreNameColumn(column) >= minScore);
   if (!first) return [];
 
   const containsSingleWords = (column: Column): boolean =>
@@ -106,18 +116,20 @@ export function suggestColumnMapping(
   const hasNameHeader = headerNameColumns.length > 0;
   const nameColumns = hasNameHeader ? headerNameColumns : findNameColumnsByContent(unknownColumns);
 
-  const genderColumns = columns.filter((column) => column.role === 'gender');
-  const genderColumn =
-    genderColumns.find(containsGenders) ?? genderColumns.at(0) ?? unknownColumns.find(containsGenders);
-
-  // Beside a known name header, small numbers under an unknown header are more often marks or school years.
+  // Beside a known name header, an unknown header is not a translation: its numbers are marks and its M is a size.
+  const inferredGenderColumn = unknownColumns
+    .filter(containsGenders)
+    .find((column) => !hasNameHeader || containsFemale(column));
   const inferredStrengthColumn = hasNameHeader ? undefined : unknownColumns.find(containsStrengths);
+
+  const genderColumns = columns.filter((column) => column.role === 'gender');
+  const genderColumn = genderColumns.find(containsGenders) ?? genderColumns.at(0) ?? inferredGenderColumn;
   const strengthColumns = columns.filter((column) => column.role === 'strength');
   const strengthColumn = strengthColumns.find(containsStrengths) ?? strengthColumns.at(0) ?? inferredStrengthColumn;
 
   return {
     headerRowIndex,
-    nameColumnIndexes: nameColumns.length > 0 ? nameColumns.map((column) => column.index) : [0],
+    nameColumnIndexes: nameColumns.map((column) => column.index),
     genderColumnIndex: genderColumn?.index ?? null,
     strengthColumnIndex: strengthColumn?.index ?? null,
   };
