@@ -20,6 +20,13 @@ export const floatingShadow = '0 8px 24px rgba(0, 0, 0, 0.3)';
 
 export const typography = {
   // The right padding keeps Android from clipping the overhang of the last italic letter.
+  display: {
+    fontFamily: 'BarlowCondensed_800ExtraBold_Italic',
+    fontSize: 52,
+    lineHeight: 62,
+    textTransform: 'uppercase',
+    paddingRight: 5,
+  },
   screenTitle: {
     fontFamily: 'BarlowCondensed_800ExtraBold_Italic',
     fontSize: 30,

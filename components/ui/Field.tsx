@@ -1,0 +1,33 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing } from '@/lib/theme/tokens';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Text role="alert" variant="control" color="danger">
+      {message}
+    </Text>
+  );
+}
+
+type Props = { label: string; error?: string | null; children: ReactNode };
+
+/** A form control with its label above and its error below. */
+export function Field({ label, error, children }: Props): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text variant="sectionLabel" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });
