@@ -1,0 +1,25 @@
+import groupBy from 'lodash/groupBy';
+import type { Player } from '@/lib/api/types';
+import type { TeamWithPoints } from '@/lib/db/teams';
+import { translate } from '@/lib/i18n';
+
+export type TeamWithMembers = TeamWithPoints & { members: Player[] };
+
+/** Members keep the order of `players`. */
+export function attachMembers(teams: TeamWithPoints[], players: Player[]): TeamWithMembers[] {
+  const membersByTeamId = groupBy(players, 'teamId');
+  return teams.map((team) => ({ ...team, members: membersByTeamId[team.id] ?? [] }));
+}
+
+export function listUnassignedPlayers(players: Player[]): Player[] {
+  return players.filter((player) => player.teamId === null);
+}
+
+export function getTeamName(teams: TeamWithPoints[], teamId: string | null): string {
+  return teams.find((team) => team.id === teamId)?.name ?? translate('teams.unassigned');
+}
+
+/** Marks an inactive player: "Ann (away)". */
+export function formatPlayerName({ name, active }: Player): string {
+  return active ? name : translate('players.awayName', { name });
+}
