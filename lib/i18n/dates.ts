@@ -1,13 +1,12 @@
 import memoize from 'lodash/memoize';
 import { getLocaleTag, translate } from '.';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 const formatOptions = {
   time: { hour: 'numeric', minute: '2-digit' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   shortDate: { day: 'numeric', month: 'short', year: 'numeric' },
-  longDate: { day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatName = keyof typeof formatOptions;

@@ -41,6 +41,13 @@ export function translate(key: MessageKey, values?: Record<string, string | numb
   return i18n.t(key, values);
 }
 
+/** Returns "Ann, Ben and 3 more" for five names and a `maxCount` of 2. */
+export function formatNameList(names: string[], maxCount: number): string {
+  const listedNames = names.slice(0, maxCount).join(', ');
+  if (names.length <= maxCount) return listedNames;
+  return translate('common.andMore', { names: listedNames, remaining: names.length - maxCount });
+}
+
 /** Groups digits for the locale and uses a true minus sign (U+2212). */
 export function formatNumber(value: number): string {
   return numberFormat.format(value).replace('-', '−');

@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { GroupHeader } from '@/components/groups/GroupHeader';
+import { Screen } from '@/components/ui/Screen';
+
+export default function GroupTabsLayout(): ReactElement {
+  return (
+    <Screen>
+      <Tabs
+        backBehavior="none"
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+        tabBar={({ state, navigation }) => (
+          <GroupHeader selectedTab={state.routes[state.index].name} onSelectTab={navigation.navigate} />
+        )}
+      />
+    </Screen>
+  );
+}

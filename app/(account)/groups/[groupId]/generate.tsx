@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { GenerateContent } from '@/components/generate/GenerateContent';
+import { GenerationOptions } from '@/components/generate/GenerationOptions';
+import { TeamCountControl } from '@/components/generate/TeamCountControl';
+import { useApplyLineup } from '@/components/generate/useApplyLineup';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { calculateTeamCount, validateTeamCount } from '@/lib/generator/teamCount';
+import { useAction } from '@/lib/hooks/useAction';
+import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useTeamPreview } from '@/lib/hooks/useTeamPreview';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+
+export default function GenerateScreen(): ReactElement {
+  const { group, players, rules } = useGroupContent();
+  const { settings } = useGenerationSettings();
+  const [teamNameStyle, setTeamNameStyle] = useState(group.teamNameStyle);
+  const applyLineup = useApplyLineup();
+
+  const activePlayers = players.filter((player) => player.active);
+  const teamCount = calculateTeamCount(settings, activePlayers.length);
+  const error = validateTeamCount(teamCount, activePlayers.length);
+  const { preview, isCurrent, shuffleTeams } = useTeamPreview(activePlayers, rules, error ? null : teamCount, settings);
+  const currentPreview = isCurrent ? preview : null;
+
+  const application = useAction(
+    () => currentPreview && applyLineup({ playerIdsByTeam: currentPreview.playerIdsByTeam, teamNameStyle }),
+  );
+
+  return (
+    <Screen>
+      <Header title={translate('generate.title')} backIcon="close" />
+      {players.length === 0 ? (
+        <EmptyState
+          icon="people-outline"
+          title={translate('players.emptyTitle')}
+          message={translate('players.emptyMessage')}
+          action={{
+            label: translate('picker.goToPlayers'),
+            onPress: () => router.dismissTo(getGroupPath(group.id, 'players')),
+          }}
+        />
+      ) : (
+        <ScreenBody
+          footer={
+            <ActionBar hint={error && translate('generate.fixSettings')}>
+              <Button
+                variant="secondary"
+                icon="shuffle"
+                label={translate('generate.shuffle')}
+                disabled={error !== null}
+                onPress={shuffleTeams}
+              />
+              <Button
+                label={translate('generate.apply')}
+                disabled={!preview}
+                isBusy={application.isRunning}
+                onPress={application.run}
+              />
+            </ActionBar>
+          }
+        >
+          <GenerateContent preview={preview} isComputing={!preview && !error} teamNameStyle={teamNameStyle}>
+            <TeamCountControl activePlayerCount={activePlayers.length} error={error} preview={currentPreview} />
+            <GenerationOptions
+              activePlayerCount={activePlayers.length}
+              teamNameStyle={teamNameStyle}
+              onChangeNameStyle={setTeamNameStyle}
+            />
+          </GenerateContent>
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}

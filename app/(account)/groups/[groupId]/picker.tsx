@@ -1,0 +1,62 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import keyBy from 'lodash/keyBy';
+import type { ReactElement } from 'react';
+import { PickerBody } from '@/components/activity/PickerBody';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { Candidate } from '@/lib/activity/spin';
+import type { Player, Team } from '@/lib/api/types';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+
+const pickerKinds = ['team', 'player'] as const;
+
+function listPlayerCandidates(players: Player[], teams: Team[]): Candidate[] {
+  const teamsById = keyBy(teams, 'id');
+  return players
+    .filter((player) => player.active)
+    .map(({ id, name, teamId }) => {
+      const team = teamId ? teamsById[teamId] : undefined;
+      return { id, name, colour: team?.colour, caption: team?.name };
+    });
+}
+
+export default function PickerScreen(): ReactElement {
+  const { group, players, teams } = useGroupContent();
+  const kind = useLocalSearchParams().kind === 'team' ? 'team' : 'player';
+  const candidates = kind === 'team' ? teams : listPlayerCandidates(players, teams);
+
+  return (
+    <Screen>
+      <Header
+        title={translate(`picker.titles.${kind}`)}
+        backIcon="close"
+        switcher={
+          <SegmentedControl
+            label={translate('picker.kindLabel')}
+            options={pickerKinds}
+            value={kind}
+            getOptionLabel={(option) => translate(`picker.kinds.${option}`)}
+            onChange={(option) => router.setParams({ kind: option })}
+          />
+        }
+      />
+      {candidates.length > 0 ? (
+        <PickerBody key={kind} candidates={candidates} />
+      ) : (
+        <EmptyState
+          icon="dice-outline"
+          title={translate(`picker.emptyTitles.${kind}`)}
+          message={translate(`picker.emptyMessages.${kind}`)}
+          action={{
+            label: translate(kind === 'team' ? 'errors.goToTeams' : 'picker.goToPlayers'),
+            onPress: () => router.dismissTo(getGroupPath(group.id, `${kind}s`)),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RuleCard } from '@/components/rules/RuleCard';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { GridList } from '@/components/ui/GridList';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+import { describeRules } from '@/lib/teams/describeRules';
+import { spacing } from '@/lib/theme/tokens';
+
+export default function RulesScreen(): ReactElement {
+  const { group, players, rules } = useGroupContent();
+  const hasTooFewPlayers = players.length < 2;
+  return (
+    <Screen>
+      <Header title={translate('rules.title')} />
+      <ScreenBody
+        footer={
+          <ActionBar hint={hasTooFewPlayers && translate('rules.needsPlayers')}>
+            <Button
+              icon="add"
+              label={translate('rules.add')}
+              disabled={hasTooFewPlayers}
+              onPress={() => router.navigate(getGroupPath(group.id, 'rules/new'))}
+            />
+          </ActionBar>
+        }
+      >
+        {rules.length === 0 ? (
+          <EmptyState
+            icon="git-compare-outline"
+            title={translate('rules.emptyTitle')}
+            message={translate('rules.emptyMessage')}
+          />
+        ) : (
+          <GridList
+            items={describeRules(rules, players)}
+            minColumnWidth={320}
+            gap={spacing.sm}
+            renderItem={(rule) => <RuleCard rule={rule} />}
+          />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

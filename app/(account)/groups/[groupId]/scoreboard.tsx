@@ -1,0 +1,60 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ScoreboardTiles } from '@/components/activity/ScoreboardTiles';
+import { TimerBanner } from '@/components/activity/TimerBanner';
+import { SyncButton } from '@/components/sync/SyncButton';
+import { PlayerTeamList } from '@/components/teams/PlayerTeamList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+
+const views = ['scores', 'players'] as const;
+
+export default function ScoreboardScreen(): ReactElement {
+  const { group, teams } = useGroupContent();
+  const { width, height } = useWindowDimensions();
+  const [view, setView] = useState<(typeof views)[number]>('scores');
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <Screen hidesBanner>
+      <TimerBanner fontSize={Math.min(width, height) / 10} />
+      <Header
+        title={group.name}
+        backIcon="close"
+        actions={<SyncButton />}
+        switcher={
+          <SegmentedControl
+            label={translate('scoreboard.title')}
+            options={views}
+            value={view}
+            getOptionLabel={(option) => translate(`scoreboard.views.${option}`)}
+            onChange={setView}
+          />
+        }
+      />
+      <ScreenBody>
+        {view === 'players' && <PlayerTeamList />}
+        {view === 'scores' && teams.length > 0 && <ScoreboardTiles teams={teams} />}
+        {view === 'scores' && teams.length === 0 && (
+          <EmptyState
+            icon="podium-outline"
+            title={translate('teams.emptyTitle')}
+            message={translate('picker.emptyMessages.team')}
+            action={{
+              label: translate('errors.goToTeams'),
+              onPress: () => router.dismissTo(getGroupPath(group.id, 'teams')),
+            }}
+          />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

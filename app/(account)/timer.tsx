@@ -1,0 +1,66 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { EndSoundRow } from '@/components/activity/EndSoundRow';
+import { TimerDial } from '@/components/activity/TimerDial';
+import { DeletePresetButton, TimerPresets } from '@/components/activity/TimerPresets';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { TimerMode } from '@/lib/activity/timer';
+import { translate } from '@/lib/i18n';
+import { pauseTimer, resetTimer, startTimer, useTimerStore } from '@/store/useTimerStore';
+
+const timerModes: TimerMode[] = ['countdown', 'stopwatch'];
+
+const mainActions = {
+  idle: { labelKey: 'timer.start', icon: 'play', onPress: startTimer },
+  running: { labelKey: 'timer.pause', icon: 'pause', onPress: pauseTimer },
+  paused: { labelKey: 'timer.resume', icon: 'play', onPress: startTimer },
+  finished: { labelKey: 'timer.restart', icon: 'play', onPress: startTimer },
+} as const;
+
+export default function TimerScreen(): ReactElement {
+  const { mode, phase } = useTimerStore();
+  const { labelKey, ...mainAction } = mainActions[phase];
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const countdownSettings = (
+    <>
+      <TimerPresets />
+      <EndSoundRow />
+    </>
+  );
+
+  return (
+    <Screen hidesBanner>
+      <Header
+        title={translate('timer.title')}
+        backIcon="chevron-down"
+        switcher={
+          <SegmentedControl
+            label={translate('timer.modeLabel')}
+            options={timerModes}
+            value={mode}
+            getOptionLabel={(option) => translate(`timer.modes.${option}`)}
+            onChange={(option) => resetTimer({ mode: option })}
+          />
+        }
+      />
+      <ScreenBody
+        footer={
+          <ActionBar above={mode === 'countdown' && countdownSettings}>
+            {phase !== 'idle' && (
+              <Button variant="secondary" icon="refresh" label={translate('common.reset')} onPress={resetTimer} />
+            )}
+            <Button label={translate(labelKey)} {...mainAction} />
+          </ActionBar>
+        }
+      >
+        <TimerDial />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/Switch';
+import type { Candidate } from '@/lib/activity/spin';
+import { usePicker } from '@/lib/hooks/usePicker';
+import { translate, type MessageKey } from '@/lib/i18n';
+import { setExcludesResults, usePickerStore } from '@/store/usePickerStore';
+import { PickerReel } from './PickerReel';
+
+export function PickerBody({ candidates }: { candidates: Candidate[] }): ReactElement {
+  const { spin, isSpinning, remainingCandidates, startSpin, resetPicker } = usePicker(candidates);
+  const excludesResults = usePickerStore((state) => state.excludesResults);
+  const result = isSpinning ? undefined : spin?.winner;
+  const remainingCount = remainingCandidates.length;
+  const idleLabelKey: MessageKey = result ? 'picker.pickAgain' : 'picker.pick';
+
+  const exclusionControls = (
+    <View>
+      <Card>
+        <SwitchRow
+          label={translate('picker.exclude')}
+          isOn={excludesResults}
+          onChange={(isOn) => setExcludesResults(isOn, result?.id)}
+        />
+      </Card>
+      <SectionHeader
+        title={
+          remainingCount === 0
+            ? translate('picker.exhausted')
+            : translate('picker.remaining', { remaining: remainingCount, total: candidates.length })
+        }
+        action={remainingCount < candidates.length && { label: translate('common.reset'), onPress: resetPicker }}
+      />
+    </View>
+  );
+
+  return (
+    <ScreenBody
+      footer={
+        <ActionBar above={exclusionControls}>
+          {remainingCount === 0 ? (
+            <Button icon="refresh" label={translate('picker.startAgain')} onPress={resetPicker} />
+          ) : (
+            <Button
+              icon="dice-outline"
+              label={translate(isSpinning ? 'picker.picking' : idleLabelKey)}
+              onPress={startSpin}
+            />
+          )}
+        </ActionBar>
+      }
+    >
+      <PickerReel candidates={remainingCandidates} spin={spin} isSpinning={isSpinning} />
+    </ScreenBody>
+  );
+}

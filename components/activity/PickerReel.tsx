@@ -1,0 +1,121 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import {
+  NEIGHBOUR_COUNT,
+  SPIN_DURATION_MS,
+  WINNER_INDEX,
+  buildReel,
+  type Candidate,
+  type Spin,
+} from '@/lib/activity/spin';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
+import { translate } from '@/lib/i18n';
+import { createThemedStyles } from '@/lib/theme/theme';
+import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
+import { PickerResult } from './PickerResult';
+
+const MIN_CARD_HEIGHT = 124;
+const MAX_CARD_WIDTH = 860;
+/** A name's appearance by its distance from the centre, in reel positions. */
+const DISTANCES = [0, 1, 2, 3];
+const SCALES = [1, 0.6, 0.48, 0.4];
+const OPACITIES = [1, 0.7, 0.5, 0];
+
+type Props = { candidates: Candidate[]; spin: Spin | null; isSpinning: boolean };
+
+export function PickerReel({ candidates, spin, isSpinning }: Props): ReactElement {
+  const styles = useStyles();
+  const { width, height, onLayout } = useMeasuredSize();
+  const cardSize = {
+    width: Math.min(width, MAX_CARD_WIDTH),
+    height: Math.max(MIN_CARD_HEIGHT, Math.min(width, height) * 0.45),
+  };
+  const position = useSharedValue(NEIGHBOUR_COUNT);
+  const reel = spin?.reel ?? (candidates.length > 0 ? buildReel(candidates, NEIGHBOUR_COUNT) : []);
+  const hasSeveralNames = reel.some((candidate) => candidate !== reel[0]);
+
+  useLayoutEffect(() => {
+    if (!isSpinning) return position.set(spin ? WINNER_INDEX : NEIGHBOUR_COUNT);
+    position.set(
+      withSequence(
+        withTiming(NEIGHBOUR_COUNT, { duration: 0 }),
+        withTiming(WINNER_INDEX, { duration: SPIN_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+      ),
+    );
+  }, [spin, isSpinning, position]);
+
+  return (
+    <View onLayout={onLayout} style={styles.reel}>
+      <View style={[styles.window, cardSize]} />
+      {hasSeveralNames &&
+        reel.map(({ name }, index) => (
+          <ReelName key={index} name={name} index={index} position={position} cardHeight={cardSize.height} />
+        ))}
+      {!spin && (
+        <View style={[styles.window, cardSize]}>
+          <Icon name="dice-outline" size={iconSizes.xl} color="accentText" />
+          <Text variant="screenTitle" isCentered>
+            {translate('picker.prompt')}
+          </Text>
+        </View>
+      )}
+      {spin && !isSpinning && <PickerResult winner={spin.winner} {...cardSize} />}
+    </View>
+  );
+}
+
+type ReelNameProps = { name: string; index: number; position: SharedValue<number>; cardHeight: number };
+
+function ReelName({ name, index, position, cardHeight }: ReelNameProps): ReactElement {
+  const styles = useStyles();
+  const animatedStyle = useAnimatedStyle(() => {
+    const offset = index - position.get();
+    const distance = Math.abs(offset);
+    const cardEdge = cardHeight / 2;
+    const translateY =
+      Math.sign(offset) * interpolate(distance, DISTANCES, [0, cardEdge + 34, cardEdge + 80, cardEdge + 116], 'clamp');
+    return {
+      opacity: interpolate(distance, DISTANCES, OPACITIES, 'clamp'),
+      transform: [{ translateY }, { scale: interpolate(distance, DISTANCES, SCALES, 'clamp') }],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.name, animatedStyle]}>
+      <Text variant="display" isCentered numberOfLines={1}>
+        {name}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  reel: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    marginHorizontal: spacing.screenMargin,
+  },
+  window: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.xl,
+    borderWidth: 2,
+    borderColor: palette.accent,
+    backgroundColor: palette.surface,
+  },
+  name: { position: 'absolute', left: spacing.xs, right: spacing.xs },
+}));

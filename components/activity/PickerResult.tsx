@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Entrance } from '@/components/ui/Entrance';
+import { FittedTitle } from '@/components/ui/FittedTitle';
+import { Text } from '@/components/ui/Text';
+import type { Candidate } from '@/lib/activity/spin';
+import { translate } from '@/lib/i18n';
+import { radii, spacing } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/theme';
+
+export function PickerResult({
+  winner,
+  width,
+  height,
+}: {
+  winner: Candidate;
+  width: number;
+  height: number;
+}): ReactElement {
+  const { accent } = usePalette();
+  const { name, colour = accent, caption } = winner;
+  return (
+    <Entrance
+      offset={0}
+      accessible
+      role="group"
+      aria-label={translate('picker.announcement', { name })}
+      style={[styles.card, { width, height, backgroundColor: colour }]}
+    >
+      <FittedTitle
+        text={name}
+        isCentered
+        maxWidth={width - 2 * spacing.md}
+        maxHeight={height * 0.62}
+        maxFontSize={height * 0.45}
+      />
+      {caption !== undefined && (
+        <Text variant="bodyStrong" color="onFill" isCentered numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {caption}
+        </Text>
+      )}
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute', justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: radii.xl },
+});

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ruleIcons } from '@/components/rules/RuleCard';
+import { Banner } from '@/components/ui/Banner';
+import { ListSheet } from '@/components/ui/ListSheet';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { TextButton } from '@/components/ui/TextButton';
+import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
+import { translate } from '@/lib/i18n';
+import { describeRules } from '@/lib/teams/describeRules';
+import { spacing } from '@/lib/theme/tokens';
+import { openSheet } from '@/store/useSheetStore';
+
+/** Says which criteria the preview meets, and what can be done about pairs that it breaks. */
+export function PreviewSummary({ evaluation }: Pick<TeamPreview, 'evaluation'>): ReactElement {
+  const { players, rules } = useGroupContent();
+  const { settings, updateSettings } = useGenerationSettings();
+  const { criteria, allowUnevenSizes } = settings;
+  const {
+    applicableRuleCount,
+    violatedRules,
+    isGenderBalanced,
+    isStrengthBalanced,
+    strengthSpread,
+    repeatedPairCount,
+  } = evaluation;
+  const hasRules = criteria.respectCompatibility && applicableRuleCount > 0;
+  const canKeepTogether = !allowUnevenSizes && violatedRules.some((rule) => rule.kind === 'together');
+  const isUnbalanced =
+    (criteria.balanceGender && !isGenderBalanced) || (criteria.balanceStrength && !isStrengthBalanced);
+
+  function showViolatedRules(): void {
+    const violatedIds = new Set(violatedRules.map((rule) => rule.id));
+    const items = describeRules(rules, players)
+      .filter((rule) => violatedIds.has(rule.id))
+      .map(({ id, name, kind }) => ({ id, name, icon: ruleIcons[kind], description: translate(`rules.${kind}`) }));
+    openSheet(<ListSheet title={translate('generate.brokenPairsTitle')} items={items} />);
+  }
+
+  return (
+    <View style={styles.summary}>
+      <Row gap="xxs" wraps>
+        {hasRules && (
+          <CriterionTag
+            label={translate('generate.pairsKept', {
+              kept: applicableRuleCount - violatedRules.length,
+              count: applicableRuleCount,
+            })}
+            isMet={violatedRules.length === 0}
+          />
+        )}
+        {criteria.balanceGender && <CriterionTag label={translate('players.gender')} isMet={isGenderBalanced} />}
+        {criteria.balanceStrength && (
+          <CriterionTag label={translate('generate.strengthGap', { gap: strengthSpread })} isMet={isStrengthBalanced} />
+        )}
+        {criteria.avoidRepeatedPairs && (
+          <CriterionTag
+            label={translate('generate.repeatedPairs', { count: repeatedPairCount })}
+            isMet={repeatedPairCount === 0}
+          />
+        )}
+      </Row>
+      {hasRules && violatedRules.length > 0 && (
+        <Banner tone="warning" message={translate('generate.brokenPairs', { count: violatedRules.length })}>
+          <TextButton label={translate('generate.showPairs')} onPress={showViolatedRules} />
+          {canKeepTogether && (
+            <TextButton
+              label={translate('generate.keepTogether')}
+              onPress={() => updateSettings({ allowUnevenSizes: true })}
+            />
+          )}
+        </Banner>
+      )}
+      {hasRules && allowUnevenSizes && (
+        <Banner tone="info" message={translate('generate.unevenSizes')}>
+          <TextButton
+            label={translate('generate.useEvenSizes')}
+            onPress={() => updateSettings({ allowUnevenSizes: false })}
+          />
+        </Banner>
+      )}
+      {isUnbalanced && <Banner tone="warning" message={translate('generate.unbalanced')} />}
+    </View>
+  );
+}
+
+function CriterionTag({ label, isMet }: { label: string; isMet: boolean }): ReactElement {
+  return (
+    <Tag
+      label={label}
+      accessibleLabel={translate(isMet ? 'generate.criterionMet' : 'generate.criterionUnmet', { criterion: label })}
+      icon={isMet ? 'checkmark-circle' : 'warning'}
+      iconColor={isMet ? 'success' : 'accentText'}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.xs } });

@@ -1,0 +1,105 @@
+import countBy from 'lodash/countBy';
+import orderBy from 'lodash/orderBy';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/Input';
+import { Fill, Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { calculateTeamCount, calculateTeamSizes, type TeamCountError } from '@/lib/generator/teamCount';
+import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
+import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
+import { translate } from '@/lib/i18n';
+import { MAX_TEAM_COUNT } from '@/lib/limits';
+import { typography } from '@/lib/theme/tokens';
+
+const modes = ['teamCount', 'playersPerTeam'] as const;
+
+type TeamSizes = ReturnType<typeof calculateTeamSizes>;
+
+/** With `allowUnevenSizes`, only the generated teams tell their sizes. */
+function countTeamSizes({ playerIdsByTeam }: TeamPreview): TeamSizes {
+  const sizes = Object.entries(countBy(playerIdsByTeam, 'length')).map(([size, teamCount]) => ({
+    size: Number(size),
+    teamCount,
+  }));
+  return orderBy(sizes, 'size', 'desc');
+}
+
+function describeTeamSizes(sizes: TeamSizes): string {
+  return sizes.map(({ size, teamCount }) => translate('generate.sizes', { count: teamCount, size })).join(', ');
+}
+
+type Props = { activePlayerCount: number; error: TeamCountError | null; preview: TeamPreview | null };
+
+export function TeamCountControl({ activePlayerCount, error, preview }: Props): ReactElement {
+  const { settings, updateSettings } = useGenerationSettings();
+  const { mode } = settings;
+  // 0 stands for an empty field.
+  const value = settings[mode];
+  const setValue = (nextValue: number): void => updateSettings({ [mode]: nextValue });
+  const sizes = preview
+    ? countTeamSizes(preview)
+    : calculateTeamSizes(activePlayerCount, calculateTeamCount(settings, activePlayerCount));
+
+  return (
+    <>
+      <SegmentedControl
+        label={translate('generate.modeLabel')}
+        options={modes}
+        value={mode}
+        getOptionLabel={(option) => translate(`generate.modes.${option}`)}
+        onChange={(option) => updateSettings({ mode: option })}
+      />
+      <Card isPadded>
+        <Row>
+          <IconButton
+            isFilled
+            icon="remove"
+            label={translate('generate.decrease')}
+            disabled={value <= 1}
+            onPress={() => setValue(value - 1)}
+          />
+          <Fill>
+            <Input
+              aria-label={translate(`generate.modes.${mode}`)}
+              value={value === 0 ? '' : String(value)}
+              onChangeText={(text) => setValue(Number(text.replace(/\D/g, '')))}
+              inputMode="numeric"
+              returnKeyType="done"
+              maxLength={4}
+              selectTextOnFocus
+              allowFontScaling={false}
+              style={styles.input}
+            />
+            {!error && (
+              <Text aria-live="polite" variant="caption" color="textSecondary" isCentered>
+                {describeTeamSizes(sizes)}
+              </Text>
+            )}
+          </Fill>
+          <IconButton isFilled icon="add" label={translate('generate.increase')} onPress={() => setValue(value + 1)} />
+        </Row>
+      </Card>
+      {error && (
+        <Banner
+          tone="error"
+          message={translate(`generate.errors.${error}`, { max: MAX_TEAM_COUNT, active: activePlayerCount })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    width: '100%',
+    fontFamily: typography.score.fontFamily,
+    fontSize: 46,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
+});

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { applyLineup, planTeams, type Lineup } from '@/lib/db/lineups';
+import { useDatabase } from '@/lib/hooks/useAccount';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+import { openSheet } from '@/store/useSheetStore';
+import { showToast } from '@/store/useToastStore';
+
+/** Returns a function that applies a line-up, after asking if that would remove teams that hold points. */
+export function useApplyLineup(): (lineup: Lineup) => Promise<void> {
+  const database = useDatabase();
+  const { group, teams } = useGroupContent();
+
+  async function commitLineup(lineup: Lineup): Promise<void> {
+    const undo = await applyLineup(database, group.id, lineup);
+    router.dismissTo(getGroupPath(group.id, 'teams'));
+    showToast({ message: translate('generate.applied', { count: lineup.playerIdsByTeam.length }), undo });
+  }
+
+  return async (lineup) => {
+    const { playerIdsByTeam, teamNameStyle } = lineup;
+    const plan = planTeams({
+      groupId: group.id,
+      existingTeams: teams,
+      teamCount: playerIdsByTeam.length,
+      teamNameStyle,
+    });
+    const losses = plan.removedTeams
+      .filter((team) => team.points !== 0)
+      .map((team) => `${team.name} (${translate('common.pointCount', { count: team.points })})`);
+    if (losses.length === 0) return commitLineup(lineup);
+
+    openSheet(
+      <ConfirmSheet
+        title={translate('generate.removeTeamsTitle')}
+        message={translate('generate.removeTeamsMessage', { teams: losses.join(', ') })}
+        confirmLabel={translate('generate.removeTeamsConfirm')}
+        onConfirm={() => commitLineup(lineup)}
+      />,
+    );
+  };
+}

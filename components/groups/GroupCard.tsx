@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import type { GroupSummary } from '@/lib/db/groups';
+import { formatNumber, translate } from '@/lib/i18n';
+import { formatRelativeTime } from '@/lib/i18n/dates';
+import { getGroupPath } from '@/lib/routes';
+import { sizes, spacing } from '@/lib/theme/tokens';
+import { openSheet } from '@/store/useSheetStore';
+import { TeamColourStrip } from './TeamColourStrip';
+import { useGroupActions } from './useGroupActions';
+
+export function GroupCard({ group, currentTime }: { group: GroupSummary; currentTime: number }): ReactElement {
+  const { listMenuItems } = useGroupActions();
+  const { id, name, playerCount, teamCount } = group;
+  const lastChange = formatRelativeTime(new Date(group.lastChangedAt), new Date(currentTime));
+  const summary = [
+    name,
+    translate('common.playerCount', { count: playerCount }),
+    translate('common.teamCount', { count: teamCount }),
+    lastChange,
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={summary.join(', ')}
+        onPress={() => router.navigate(getGroupPath(id, teamCount > 0 ? 'teams' : 'players'))}
+        style={styles.summary}
+      >
+        <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Row wraps style={styles.counts}>
+          <Count
+            icon="people-outline"
+            value={playerCount}
+            unit={translate('groups.playerUnit', { count: playerCount })}
+          />
+          <Count icon="shirt-outline" value={teamCount} unit={translate('groups.teamUnit', { count: teamCount })} />
+          <Text variant="caption" color="textSecondary" style={styles.lastChange}>
+            {lastChange}
+          </Text>
+        </Row>
+      </Touchable>
+      <Row gap="md" style={styles.footer}>
+        <TeamColourStrip colours={group.teamColours} />
+        {playerCount > 0 && (
+          <TextButton
+            icon="shuffle"
+            label={translate('groups.makeTeams')}
+            accessibleLabel={translate('groups.makeTeamsFor', { name })}
+            onPress={() => router.navigate(getGroupPath(id, 'generate'))}
+          />
+        )}
+      </Row>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textSecondary"
+          label={translate('common.optionsFor', { name })}
+          onPress={() => openSheet(<MenuSheet title={name} items={listMenuItems(group)} />)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function Count({ icon, value, unit }: { icon: IconName; value: number; unit: string }): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} color="accentText" />
+      <Text color="textSecondary">
+        <Text variant="bodyStrong">{formatNumber(value)}</Text> {unit}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  summary: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+  },
+  name: { marginRight: spacing.xl },
+  counts: { columnGap: spacing.md },
+  lastChange: { marginLeft: 'auto' },
+  footer: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  menuButton: { position: 'absolute', top: spacing.xs, right: spacing.xxs },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SelectRow } from '@/components/ui/SelectRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { translate } from '@/lib/i18n';
+import type { ReadOptions, Spreadsheet } from '@/lib/import/readSpreadsheet';
+import { DELIMITERS } from '@/lib/import/suggestDelimiter';
+
+const delimiterNames = { ',': 'comma', ';': 'semicolon', '|': 'bar', '\t': 'tab' } as const;
+
+type Props = {
+  fileName: string;
+  spreadsheet: Spreadsheet;
+  onChangeFile: () => unknown;
+  onChangeOptions: (changes: ReadOptions) => void;
+};
+
+export function FileCard({ fileName, spreadsheet, onChangeFile, onChangeOptions }: Props): ReactElement {
+  const { rows, sheetNames, sheetName, delimiter } = spreadsheet;
+  return (
+    <Card>
+      <ListRow
+        icon="document-text-outline"
+        label={fileName}
+        description={translate('import.file.rowCount', { count: rows.length })}
+        accessory={<TextButton label={translate('import.file.change')} onPress={onChangeFile} />}
+      />
+      {sheetName !== null && sheetNames.length > 1 && (
+        <SelectRow
+          label={translate('import.file.sheet')}
+          options={sheetNames.map((name) => ({ value: name, name }))}
+          value={sheetName}
+          onChange={(value) => onChangeOptions({ sheetName: value })}
+        />
+      )}
+      {delimiter !== null && (
+        <SelectRow
+          label={translate('import.file.separator')}
+          options={DELIMITERS.map((value) => ({
+            value,
+            name: translate(`import.file.separators.${delimiterNames[value]}`),
+          }))}
+          value={delimiter}
+          onChange={(value) => onChangeOptions({ delimiter: value })}
+        />
+      )}
+    </Card>
+  );
+}

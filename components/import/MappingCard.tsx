@@ -1,0 +1,85 @@
+import truncate from 'lodash/truncate';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { SelectRow, type SelectOption } from '@/components/ui/SelectRow';
+import { translate } from '@/lib/i18n';
+import { isFilled } from '@/lib/import/cellValues';
+import { SAMPLE_ROW_COUNT } from '@/lib/import/limits';
+import { suggestColumnMapping, type ColumnMapping } from '@/lib/import/suggestColumnMapping';
+
+const MAX_SAMPLE_LENGTH = 44;
+
+function formatSample(cells: string[]): string {
+  return truncate(cells.filter(isFilled).join(', '), { length: MAX_SAMPLE_LENGTH, omission: '…' });
+}
+
+function listColumnOptions(rows: string[][], headerRowIndex: number | null): SelectOption<number>[] {
+  const headers = headerRowIndex === null ? [] : rows[headerRowIndex];
+  const firstDataIndex = (headerRowIndex ?? -1) + 1;
+  const sampleRows = rows.slice(firstDataIndex, firstDataIndex + 5);
+  return (rows.at(0) ?? []).map((_cell, index) => ({
+    value: index,
+    name: headers.at(index)?.trim() || translate('import.file.column', { number: index + 1 }),
+    description: formatSample(sampleRows.map((row) => row[index])),
+  }));
+}
+
+function listHeaderRowOptions(rows: string[][]): SelectOption<number | null>[] {
+  const rowOptions = rows.slice(0, SAMPLE_ROW_COUNT).map((row, index) => ({
+    value: index,
+    name: translate('import.row', { number: index + 1 }),
+    description: formatSample(row),
+  }));
+  return [{ value: null, name: translate('import.file.noHeader') }, ...rowOptions];
+}
+
+type Props = { rows: string[][]; mapping: ColumnMapping; onChange: (mapping: ColumnMapping) => void };
+
+export function MappingCard({ rows, mapping, onChange }: Props): ReactElement {
+  const columns = listColumnOptions(rows, mapping.headerRowIndex);
+  const optionalColumns: SelectOption<number | null>[] = [
+    { value: null, name: translate('import.file.noColumn') },
+    ...columns,
+  ];
+  const [firstNameIndex, secondNameIndex = null] = mapping.nameColumnIndexes;
+
+  function setNameColumns(firstIndex: number, secondIndex: number | null): void {
+    const hasSecondColumn = secondIndex !== null && secondIndex !== firstIndex;
+    onChange({ ...mapping, nameColumnIndexes: hasSecondColumn ? [firstIndex, secondIndex] : [firstIndex] });
+  }
+
+  return (
+    <Card>
+      <SelectRow
+        label={translate('players.name')}
+        options={columns}
+        value={firstNameIndex}
+        onChange={(index) => setNameColumns(index, secondNameIndex)}
+      />
+      <SelectRow
+        label={translate('import.file.secondNameColumn')}
+        options={optionalColumns}
+        value={secondNameIndex}
+        onChange={(index) => setNameColumns(firstNameIndex, index)}
+      />
+      <SelectRow
+        label={translate('players.gender')}
+        options={optionalColumns}
+        value={mapping.genderColumnIndex}
+        onChange={(genderColumnIndex) => onChange({ ...mapping, genderColumnIndex })}
+      />
+      <SelectRow
+        label={translate('players.strength')}
+        options={optionalColumns}
+        value={mapping.strengthColumnIndex}
+        onChange={(strengthColumnIndex) => onChange({ ...mapping, strengthColumnIndex })}
+      />
+      <SelectRow
+        label={translate('import.file.headerRow')}
+        options={listHeaderRowOptions(rows)}
+        value={mapping.headerRowIndex}
+        onChange={(index) => onChange(suggestColumnMapping(rows, index))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { GridList } from '@/components/ui/GridList';
+import { IconButton } from '@/components/ui/IconButton';
+import { LinkRow } from '@/components/ui/ListRow';
+import { Fill, Row } from '@/components/ui/Row';
+import { NoMatches, SearchField } from '@/components/ui/SearchField';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useNameSearch } from '@/lib/hooks/useNameSearch';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+import { spacing } from '@/lib/theme/tokens';
+import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
+import { ActiveCountHeader } from './ActiveCountHeader';
+import { PlayerRow } from './PlayerRow';
+
+export function PlayerList(): ReactElement {
+  const { group, players, rules } = useGroupContent();
+  const { query, setQuery, matches } = useNameSearch(players);
+  const hidesDetails = usePreferencesStore((preferences) => preferences.hidesPlayerDetails);
+
+  const header = (
+    <>
+      <Row gap="sm" style={styles.searchRow}>
+        <Fill>
+          <SearchField label={translate('players.search')} query={query} onChange={setQuery} />
+        </Fill>
+        <IconButton
+          isFilled
+          icon={hidesDetails ? 'eye-off-outline' : 'eye-outline'}
+          label={translate(hidesDetails ? 'players.showDetails' : 'players.hideDetails')}
+          onPress={() => updatePreferences({ hidesPlayerDetails: !hidesDetails })}
+        />
+      </Row>
+      {query === '' && (
+        <>
+          <Card>
+            <LinkRow
+              icon="git-compare-outline"
+              label={translate('rules.title')}
+              value={translate('rules.pairCount', { count: rules.length })}
+              onPress={() => router.navigate(getGroupPath(group.id, 'rules'))}
+            />
+          </Card>
+          <ActiveCountHeader />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <GridList
+      items={matches}
+      minColumnWidth={320}
+      header={header}
+      emptyState={<NoMatches query={query} onChange={setQuery} />}
+      renderItem={(player) => <PlayerRow player={player} showsDetails={!hidesDetails} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ searchRow: { marginBottom: spacing.sm } });

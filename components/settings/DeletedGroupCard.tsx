@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Fill, Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { purgeGroup, restoreGroup, type GroupSummary } from '@/lib/db/groups';
+import { useDatabase } from '@/lib/hooks/useAccount';
+import { translate } from '@/lib/i18n';
+import { formatDate } from '@/lib/i18n/dates';
+import { countDaysUntilPurge } from '@/lib/recycleBin';
+import { openSheet } from '@/store/useSheetStore';
+import { showToast } from '@/store/useToastStore';
+
+export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; currentTime: number }): ReactElement {
+  const database = useDatabase();
+  const { id, name } = group;
+  const details = [
+    translate('recycleBin.deletedOn', { date: formatDate(new Date(group.deletedAt ?? currentTime), 'dayAndMonth') }),
+    translate('common.playerCount', { count: group.playerCount }),
+    translate('common.teamCount', { count: group.teamCount }),
+  ];
+
+  async function handleRestore(): Promise<void> {
+    await restoreGroup(database, id);
+    showToast({ message: translate('recycleBin.restored', { name }) });
+  }
+
+  function confirmPurge(): void {
+    openSheet(
+      <ConfirmSheet
+        title={translate('recycleBin.purgeTitle')}
+        message={translate('recycleBin.purgeMessage', { name })}
+        confirmLabel={translate('recycleBin.purge')}
+        onConfirm={() => purgeGroup(database, id)}
+      />,
+    );
+  }
+
+  return (
+    <Card isPadded role="group" aria-label={name}>
+      <Row>
+        <Fill>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+        </Fill>
+        <Tag
+          icon="hourglass-outline"
+          iconColor="accentText"
+          label={translate('recycleBin.daysLeft', { count: countDaysUntilPurge(group.purgeAt, currentTime) })}
+        />
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {details.join(' · ')}
+      </Text>
+      <Row gap="sm" wraps>
+        <Button variant="danger" label={translate('recycleBin.purge')} onPress={confirmPurge} />
+        <Button
+          variant="secondary"
+          icon="arrow-undo-outline"
+          label={translate('recycleBin.restore')}
+          onPress={handleRestore}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useEffect, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet, SheetContent } from '@/components/ui/Sheet';
+import { formatNameList, translate } from '@/lib/i18n';
+import type { SyncNotice } from '@/lib/sync';
+import { closeSheet, openSheet, useIsSheetOpen } from '@/store/useSheetStore';
+import { clearSyncNotices, useSyncStore } from '@/store/useSyncStore';
+
+const MAX_LISTED_NAMES = 10;
+
+function describeNotice(notice: SyncNotice): string {
+  if (notice.kind === 'groupPurged') return translate('sync.groupPurged', { name: notice.groupName });
+  const summary = translate('sync.changesRejected', { count: notice.changeCount });
+  if (notice.names.length === 0) return summary;
+  return `${summary} ${translate('sync.affectedNames', { names: formatNameList(notice.names, MAX_LISTED_NAMES) })}`;
+}
+
+function NoticeSheet({ notices }: { notices: SyncNotice[] }): ReactElement {
+  return (
+    <Sheet title={translate('sync.noticeTitle')}>
+      <SheetContent buttons={<Button label={translate('common.ok')} onPress={closeSheet} />}>
+        {notices.map((notice, index) => (
+          <Banner key={index} tone="warning" message={describeNotice(notice)} />
+        ))}
+      </SheetContent>
+    </Sheet>
+  );
+}
+
+/** Tells the organiser about discarded edits, as soon as no other sheet is open. */
+export function useSyncNotices(): void {
+  const notices = useSyncStore((store) => store.notices);
+  const isSheetOpen = useIsSheetOpen();
+
+  useEffect(() => {
+    if (notices.length === 0 || isSheetOpen) return;
+    openSheet(<NoticeSheet notices={notices} />);
+    clearSyncNotices();
+  }, [notices, isSheetOpen]);
+}

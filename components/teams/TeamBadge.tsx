@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Fill, Row } from '@/components/ui/Row';
+import { Score } from '@/components/ui/Score';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TeamWithPoints } from '@/lib/db/teams';
+import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+import { radii, spacing } from '@/lib/theme/tokens';
+import { PointButton } from './PointButton';
+
+type Props = { team: TeamWithPoints; memberCount: number; memberNames: string; isLeader: boolean; width: number };
+
+export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: Props): ReactElement {
+  const addPoints = useAddPoints();
+  const { height: windowHeight } = useWindowDimensions();
+  const playerCountLabel = translate('common.playerCount', { count: memberCount });
+  const summary = [
+    team.name,
+    translate('common.pointCount', { count: team.points }),
+    isLeader && translate('teams.leader'),
+    playerCountLabel,
+    memberNames,
+  ];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: team.colour }]}>
+      <Touchable
+        aria-label={summary.filter(Boolean).join(', ')}
+        onPress={() => router.navigate(getGroupPath(team.groupId, `team/${team.id}`))}
+        style={styles.summary}
+      >
+        <Row gap="xxs">
+          <Fill>
+            <Text variant="cardTitle" color="onFill" numberOfLines={2}>
+              {team.name}
+            </Text>
+          </Fill>
+          {isLeader && <Icon name="trophy" color="onFill" />}
+        </Row>
+        <Text variant="captionStrong" color="onFill">
+          {playerCountLabel}
+        </Text>
+        <Score
+          key={team.id}
+          value={team.points}
+          color="onFill"
+          maxWidth={width - 2 * spacing.sm}
+          maxFontSize={Math.min(width * 0.46, windowHeight / 6)}
+        />
+        <Text variant="caption" color="onFill" numberOfLines={5} style={styles.memberNames}>
+          {memberNames}
+        </Text>
+      </Touchable>
+      <Row>
+        <PointButton
+          icon="remove"
+          accessibleLabel={translate('points.removeOne', { team: team.name })}
+          onPress={() => addPoints(team, -1)}
+        />
+        <PointButton
+          icon="add"
+          accessibleLabel={translate('points.addOne', { team: team.name })}
+          onPress={() => addPoints(team, 1)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs, borderRadius: radii.xl },
+  summary: { flexGrow: 1 },
+  memberNames: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import type { TeamWithPoints } from '@/lib/db/teams';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { getGroupPath } from '@/lib/routes';
+
+/** The screen of a route with a `teamId` parameter. It renders `children` for as long as that team exists. */
+export function TeamRoute({ children }: { children: (team: TeamWithPoints) => ReactElement }): ReactElement {
+  const { teamId } = useLocalSearchParams<{ teamId: string }>();
+  const { group, teams } = useGroupContent();
+  const team = teams.find(({ id }) => id === teamId);
+  return (
+    <Screen>
+      {team ? (
+        children(team)
+      ) : (
+        <EmptyState
+          icon="shirt-outline"
+          title={translate('errors.teamMissingTitle')}
+          message={translate('errors.teamMissingMessage')}
+          action={{
+            label: translate('errors.goToTeams'),
+            onPress: () => router.dismissTo(getGroupPath(group.id, 'teams')),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

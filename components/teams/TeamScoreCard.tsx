@@ -1,0 +1,88 @@
+import { useContext, useState, type ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Row } from '@/components/ui/Row';
+import { Score } from '@/components/ui/Score';
+import { ContentWidthContext } from '@/components/ui/ScreenBody';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import type { TeamWithPoints } from '@/lib/db/teams';
+import { validateOptionalText } from '@/lib/forms';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
+import { translate } from '@/lib/i18n';
+import { MAX_REASON_LENGTH } from '@/lib/limits';
+import { describeStanding, getStanding } from '@/lib/teams/ranking';
+import { radii, spacing } from '@/lib/theme/tokens';
+import { openSheet } from '@/store/useSheetStore';
+import { CustomPointsSheet } from './CustomPointsSheet';
+import { PointButton } from './PointButton';
+
+export function TeamScoreCard({ team }: { team: TeamWithPoints }): ReactElement {
+  const { teams } = useGroupContent();
+  const addPoints = useAddPoints();
+  const contentWidth = useContext(ContentWidthContext);
+  const { height: windowHeight } = useWindowDimensions();
+  const [reason, setReason] = useState('');
+  const reasonError = validateOptionalText(reason, MAX_REASON_LENGTH);
+
+  const standing = describeStanding(getStanding(team, teams));
+
+  async function submitPoints(delta: number, entryReason: string): Promise<void> {
+    if (validateOptionalText(entryReason, MAX_REASON_LENGTH)) return;
+    await addPoints(team, delta, entryReason);
+    setReason('');
+  }
+
+  return (
+    <>
+      <View style={[styles.card, { backgroundColor: team.colour }]}>
+        <View
+          accessible
+          role="status"
+          aria-live="polite"
+          aria-label={`${translate('common.pointCount', { count: team.points })}, ${standing}`}
+        >
+          <Score
+            value={team.points}
+            color="onFill"
+            maxWidth={contentWidth - 2 * (spacing.screenMargin + spacing.md)}
+            maxFontSize={Math.min(124, windowHeight / 5)}
+          />
+          <Text variant="bodyStrong" color="onFill" isCentered>
+            {translate('points.unit', { count: team.points })} · {standing}
+          </Text>
+        </View>
+        <Row>
+          <PointButton
+            label="−1"
+            accessibleLabel={translate('points.removeOne', { team: team.name })}
+            onPress={() => submitPoints(-1, reason)}
+          />
+          <PointButton
+            label={translate('points.custom')}
+            accessibleLabel={translate('points.customTitle')}
+            onPress={() => openSheet(<CustomPointsSheet initialReason={reason} onSubmit={submitPoints} />)}
+          />
+          <PointButton
+            isPrimary
+            label="+1"
+            accessibleLabel={translate('points.addOne', { team: team.name })}
+            onPress={() => submitPoints(1, reason)}
+          />
+        </Row>
+      </View>
+      <TextField
+        label={translate('points.nextReason')}
+        placeholder={translate('points.reasonPlaceholder')}
+        value={reason}
+        onChangeText={setReason}
+        error={reasonError}
+        returnKeyType="done"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md, padding: spacing.md, borderRadius: radii.xl },
+});

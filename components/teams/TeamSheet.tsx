@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Sheet, SheetContent } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Team } from '@/lib/api/types';
+import { pickChangedFields } from '@/lib/db/changes';
+import { updateTeam } from '@/lib/db/teams';
+import { useDatabase } from '@/lib/hooks/useAccount';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNameField } from '@/lib/hooks/useNameField';
+import { translate } from '@/lib/i18n';
+import { MAX_TEAM_NAME_LENGTH } from '@/lib/limits';
+import { teamColourNames, teamColours } from '@/lib/theme/teamColours';
+import { iconSizes, radii, sizes } from '@/lib/theme/tokens';
+import { closeSheet } from '@/store/useSheetStore';
+
+export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Promise<void> }): ReactElement {
+  const database = useDatabase();
+  const nameField = useNameField(team.name, MAX_TEAM_NAME_LENGTH);
+  const [colour, setColour] = useState(team.colour);
+  const deletion = useAction(onDelete);
+
+  const submission = useAction(async () => {
+    if (!nameField.validate()) return;
+    await updateTeam(database, team.id, pickChangedFields(team, { name: nameField.name, colour }));
+    closeSheet();
+  });
+
+  return (
+    <Sheet title={translate('teams.edit')} hasUnsavedInput={nameField.isDirty}>
+      <SheetContent
+        buttons={
+          <>
+            <Button variant="danger" icon="trash-outline" label={translate('teams.delete')} onPress={deletion.run} />
+            <Button label={translate('common.save')} onPress={submission.run} />
+          </>
+        }
+      >
+        <TextField
+          {...nameField.inputProps}
+          label={translate('teams.nameLabel')}
+          onSubmitEditing={submission.run}
+          returnKeyType="done"
+          autoCapitalize="words"
+          selectTextOnFocus
+        />
+        <Field label={translate('teams.colourLabel')}>
+          <Row role="radiogroup" aria-label={translate('teams.colourLabel')} wraps style={styles.swatches}>
+            {teamColourNames.map((name) => (
+              <Touchable
+                key={name}
+                role="radio"
+                aria-label={translate(`colours.${name}`)}
+                aria-checked={teamColours[name] === colour}
+                onPress={() => setColour(teamColours[name])}
+                style={[styles.swatch, { backgroundColor: teamColours[name] }]}
+              >
+                {teamColours[name] === colour && <Icon name="checkmark" size={iconSizes.lg} color="onFill" />}
+              </Touchable>
+            ))}
+          </Row>
+        </Field>
+      </SheetContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: { justifyContent: 'space-between', columnGap: 0 },
+  // Six swatches a row.
+  swatch: {
+    width: '15%',
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+});

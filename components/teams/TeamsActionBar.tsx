@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { addTeam } from '@/lib/db/teams';
+import { useDatabase } from '@/lib/hooks/useAccount';
+import { useAction } from '@/lib/hooks/useAction';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { MAX_TEAM_COUNT } from '@/lib/limits';
+import { getGroupPath } from '@/lib/routes';
+import { iconSizes, sizes, spacing } from '@/lib/theme/tokens';
+import { showToast } from '@/store/useToastStore';
+
+export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElement {
+  const database = useDatabase();
+  const { group, teams } = useGroupContent();
+  const isAtLimit = teams.length >= MAX_TEAM_COUNT;
+
+  const addition = useAction(async () => {
+    await addTeam(database, group.id);
+    showToast({ message: translate('teams.added') });
+  });
+
+  const tools = (
+    <View style={styles.tools}>
+      <ToolButton
+        icon="dice-outline"
+        label={translate('picker.titles.team')}
+        path={getGroupPath(group.id, 'picker?kind=team')}
+      />
+      <ToolButton
+        icon="person-outline"
+        label={translate('picker.titles.player')}
+        path={getGroupPath(group.id, 'picker?kind=player')}
+      />
+      <ToolButton icon="timer-outline" label={translate('timer.title')} path="/timer" />
+      <ToolButton icon="musical-notes-outline" label={translate('soundboard.title')} path="/soundboard" />
+      <ToolButton icon="share-outline" label={translate('export.title')} path={getGroupPath(group.id, 'export')} />
+    </View>
+  );
+
+  return (
+    <ActionBar
+      hint={isAtLimit && translate('generate.errors.tooManyTeams', { max: MAX_TEAM_COUNT })}
+      below={tools}
+      overlay={overlay}
+    >
+      <Button
+        variant="secondary"
+        icon="add"
+        label={translate('teams.add')}
+        disabled={isAtLimit}
+        onPress={addition.run}
+      />
+      <Button
+        icon="shuffle"
+        label={translate('generate.title')}
+        onPress={() => router.navigate(getGroupPath(group.id, 'generate'))}
+      />
+    </ActionBar>
+  );
+}
+
+function ToolButton({ icon, label, path }: { icon: IconName; label: string; path: string }): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={() => router.navigate(path)} style={styles.tool}>
+      <Icon name={icon} size={iconSizes.lg} />
+      <Text variant="toolLabel" color="textSecondary" isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xxs,
+    marginHorizontal: -spacing.sm,
+    marginBottom: -spacing.xxs,
+  },
+  tool: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: sizes.touchTarget,
+    minHeight: 48,
+  },
+});

@@ -1,0 +1,70 @@
+import { ListSheet } from '@/components/ui/ListSheet';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import type { Player } from '@/lib/api/types';
+import { useAssignments } from '@/lib/hooks/useAssignments';
+import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { translate } from '@/lib/i18n';
+import { attachMembers, formatPlayerName, getTeamName } from '@/lib/teams/members';
+import { openSheet } from '@/store/useSheetStore';
+
+/** Returns a function that offers "Move to" and "Swap with" for a player: dragging's equivalent in taps. */
+export function usePlayerMenu(): (player: Player) => void {
+  const { players, teams } = useGroupContent();
+  const { movePlayer, swapPlayers } = useAssignments();
+
+  function openMoveSheet(player: Player): void {
+    const teamItems = attachMembers(teams, players).map(({ id, name, colour, members }) => ({
+      id,
+      teamId: id,
+      name,
+      icon: 'shirt' as const,
+      iconFill: colour,
+      value: translate('common.playerCount', { count: members.length }),
+    }));
+    const unassignedItem = {
+      id: 'unassigned',
+      teamId: null,
+      name: translate('teams.unassigned'),
+      icon: 'person-remove-outline' as const,
+    };
+    const items = [...teamItems, unassignedItem].filter((item) => item.teamId !== player.teamId);
+    openSheet(
+      <ListSheet
+        title={translate('teams.moveTitle', { name: player.name })}
+        items={items}
+        onSelect={(item) => movePlayer(player, item.teamId)}
+      />,
+    );
+  }
+
+  function openSwapSheet(player: Player, candidates: Player[]): void {
+    const items = candidates.map((candidate) => ({
+      id: candidate.id,
+      name: formatPlayerName(candidate),
+      value: getTeamName(teams, candidate.teamId),
+      candidate,
+    }));
+    openSheet(
+      <ListSheet
+        title={translate('teams.swapTitle', { name: player.name })}
+        items={items}
+        onSelect={(item) => swapPlayers(player, item.candidate)}
+      />,
+    );
+  }
+
+  return (player) => {
+    const candidates = players.filter((candidate) => candidate.teamId !== player.teamId);
+    const items: MenuItem[] = [
+      { icon: 'arrow-forward', label: translate('teams.moveTo'), onPress: () => openMoveSheet(player) },
+    ];
+    if (candidates.length > 0) {
+      items.push({
+        icon: 'swap-horizontal',
+        label: translate('teams.swapWith'),
+        onPress: () => openSwapSheet(player, candidates),
+      });
+    }
+    openSheet(<MenuSheet title={player.name} items={items} />);
+  };
+}
