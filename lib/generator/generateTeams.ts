@@ -5,9 +5,13 @@ import { MAX_TEAM_COUNT } from '@/lib/limits';
 import { applyCriteria } from './applyCriteria';
 import { dealPlayers } from './dealPlayers';
 import { improveAssignment } from './search/improveAssignment';
+import { applyRandomMoves } from './search/neighbourhoods';
 import { createSearchState, getTeamIndexes } from './search/state';
 import { validateTeamCount } from './teamCount';
 import type { Criteria, GeneratorPlayer, GeneratorRule } from './types';
+
+/** Without these moves, a deal that is already optimal would give the same teams on every call. */
+const INITIAL_RANDOM_MOVE_COUNT = 4;
 
 type GeneratorInput<P extends GeneratorPlayer> = {
   /** The active players. */
@@ -48,6 +52,7 @@ function findFairTeamIndexes(input: GeneratorInput<GeneratorPlayer>): number[] {
     // Units that were dealt whole stay whole if one together rule outweighs all the apart rules.
     togetherWeight: allowUnevenSizes ? problem.rules.length : 1,
   });
+  applyRandomMoves(state, INITIAL_RANDOM_MOVE_COUNT, { maxRuleDelta: 0 });
   improveAssignment(state, problem);
   return getTeamIndexes(state);
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { GeneratorRule } from './types';
 
 /** Returns the rules whose two players are both keys of `valueByPlayerId`. */
@@ -45,7 +47,8 @@ export function findTogetherUnits(rules: GeneratorRule[]): string[][] {
 
   const units: string[][] = [];
   const visitedIds = new Set<string>();
-  for (const firstId of partnerIdsByPlayerId.keys()) {
+  // Fewest partners first, so that a chain is traversed from one end.
+  for (const [firstId] of sortBy([...partnerIdsByPlayerId], ([, partnerIds]) => partnerIds.size)) {
     const unit: string[] = [];
     const stack = [firstId];
     for (let playerId = stack.pop(); playerId !== undefined; playerId = stack.pop()) {

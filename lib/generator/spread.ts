@@ -1,6 +1,9 @@
 import { BALANCED_GENDERS } from './genders';
 import type { GeneratorPlayer } from './types';
 
+/** `lowest[k]` is the sum of the k lowest numbers of a list, and `highest[k]` the sum of the k highest. */
+type ExtremeSums = { lowest: number[]; highest: number[] };
+
 /** Returns the largest of `teamTotals` minus the smallest, or 0 without teams. */
 export function calculateSpread(teamTotals: number[]): number {
   return teamTotals.length === 0 ? 0 : Math.max(...teamTotals) - Math.min(...teamTotals);
@@ -20,32 +23,59 @@ export function calculateStrengthSpreadBound(players: GeneratorPlayer[], teamSiz
   return calculateSpreadBound(values, teamSizes);
 }
 
-/**
- * The largest team total is at least the mean of any k teams, and the smallest is at most that mean. For each k, this
- * takes the k teams that are hardest to balance and gives them the players that suit them best.
- */
+/** Finds a total that some team must reach and a total that some team cannot exceed. `values` are not negative. */
 function calculateSpreadBound(values: number[], teamSizes: number[]): number {
   const occupiedSizes = teamSizes.filter((size) => size > 0);
-  if (occupiedSizes.length === 0) return 0;
+  if (occupiedSizes.length === 0 || teamSizes.length === 1) return 0;
   const valueSums = calculateExtremeSums(values);
   const sizeSums = calculateExtremeSums(occupiedSizes);
+  const largestTotal = calculateLargestTotalBound(valueSums, sizeSums);
+  if (teamSizes.includes(0)) return largestTotal;
+  const smallestTotal = calculateSmallestTotalBound(valueSums, sizeSums);
 
-  let largestTotal = 0;
-  let smallestTotal = teamSizes.includes(0) ? 0 : Infinity;
-  for (let k = 1; k <= occupiedSizes.length; k++) {
-    const largestTeamsMinimum = valueSums.lowest[sizeSums.highest[k]];
-    const smallestTeamsMaximum = valueSums.highest[sizeSums.lowest[k]];
-    // The teams that hold the k highest values, and those that hold the k lowest.
-    const highValueTeamsMinimum = valueSums.highest[k] + valueSums.lowest[sizeSums.lowest[k] - k];
-    const lowValueTeamsMaximum = valueSums.lowest[k] + valueSums.highest[sizeSums.highest[k] - k];
-    largestTotal = Math.max(largestTotal, largestTeamsMinimum / k, highValueTeamsMinimum / k);
-    smallestTotal = Math.min(smallestTotal, smallestTeamsMaximum / k, lowValueTeamsMaximum / k);
-  }
-  return Math.ceil(largestTotal) - Math.floor(smallestTotal);
+  // The other teams share what the extreme team leaves.
+  const total = valueSums.lowest[values.length];
+  const otherTeamCount = teamSizes.length - 1;
+  return (
+    Math.max(largestTotal, Math.ceil((total - smallestTotal) / otherTeamCount)) -
+    Math.min(smallestTotal, Math.floor((total - largestTotal) / otherTeamCount))
+  );
 }
 
-/** `lowest[k]` is the sum of the k lowest `values`, and `highest[k]` the sum of the k highest. */
-function calculateExtremeSums(values: number[]): { lowest: number[]; highest: number[] } {
+/** Some team reaches the mean total of any k teams, even if the lowest values fill their remaining slots. */
+function calculateLargestTotalBound({ lowest, highest }: ExtremeSums, sizes: ExtremeSums): number {
+  const teamCount = sizes.lowest.length - 1;
+  let bound = 0;
+  for (let k = 1; k <= teamCount; k++) {
+    const largestTeamsTotal = lowest[sizes.highest[k]];
+    const highestValueTeamsTotal = highest[k] + lowest[sizes.lowest[k] - k];
+    bound = Math.max(bound, largestTeamsTotal / k, highestValueTeamsTotal / k);
+  }
+  // Pigeonhole principle: some team holds `count` of the `rank` highest values.
+  for (let count = 2; count <= sizes.lowest[1]; count++) {
+    const rank = (count - 1) * teamCount + 1;
+    bound = Math.max(bound, highest[rank] - highest[rank - count] + lowest[sizes.lowest[1] - count]);
+  }
+  return Math.ceil(bound);
+}
+
+/** The converse of `calculateLargestTotalBound`: the highest values fill the remaining slots. */
+function calculateSmallestTotalBound({ lowest, highest }: ExtremeSums, sizes: ExtremeSums): number {
+  const teamCount = sizes.lowest.length - 1;
+  let bound = Infinity;
+  for (let k = 1; k <= teamCount; k++) {
+    const smallestTeamsTotal = highest[sizes.lowest[k]];
+    const lowestValueTeamsTotal = lowest[k] + highest[sizes.highest[k] - k];
+    bound = Math.min(bound, smallestTeamsTotal / k, lowestValueTeamsTotal / k);
+  }
+  for (let count = 2; count <= sizes.lowest[1]; count++) {
+    const rank = (count - 1) * teamCount + 1;
+    bound = Math.min(bound, lowest[rank] - lowest[rank - count] + highest[sizes.highest[1] - count]);
+  }
+  return Math.floor(bound);
+}
+
+function calculateExtremeSums(values: number[]): ExtremeSums {
   const sortedValues = new Int32Array(values).sort();
   const lowest = [0];
   const highest = [0];

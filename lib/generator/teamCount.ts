@@ -12,9 +12,9 @@ export function calculateTeamCount(settings: TeamCountSettings, activePlayerCoun
 
 /** Returns why `teamCount` teams cannot be generated, or null if they can. */
 export function validateTeamCount(teamCount: number, activePlayerCount: number): TeamCountError | null {
+  if (Number.isFinite(teamCount) && teamCount > MAX_TEAM_COUNT) return 'tooManyTeams';
   if (activePlayerCount === 0) return 'noActivePlayers';
   if (!Number.isFinite(teamCount) || teamCount < 1) return 'tooFewTeams';
-  if (teamCount > MAX_TEAM_COUNT) return 'tooManyTeams';
   if (teamCount > activePlayerCount) return 'notEnoughPlayers';
   return null;
 }

@@ -34,7 +34,7 @@ export function calculateRuleDelta({ player, counterpart, sourceIndex, targetInd
   return playerDelta + counterpartDelta - 2 * (player.costByPartner.get(counterpart) ?? 0);
 }
 
-export function calculateGenderDelta(move: Move): number {
+function calculateGenderDelta(move: Move): number {
   const playerCounts = move.player.genderCounts;
   const counterpartCounts = move.counterpart?.genderCounts;
   if (playerCounts === counterpartCounts) return 0;

@@ -1,9 +1,8 @@
-import type { Move } from './moves';
-import { findViolations } from './quality';
+import { applyMove, calculateRuleDelta, type Move } from './moves';
 import type { SearchPlayer, SearchState } from './state';
 
-/** The moves of one of `players` to team `targetIndex`, or to any team if that is undefined. */
-export type Neighbourhood = { players: SearchPlayer[]; targetIndex?: number };
+/** The moves of one of `players` to team `targetIndex`, or to any other team if that is undefined. */
+type Neighbourhood = { players: SearchPlayer[]; targetIndex?: number };
 
 const RULE_FOCUS_PROBABILITY = 0.4;
 const BALANCE_FOCUS_PROBABILITY = 0.3;
@@ -20,7 +19,7 @@ export function proposeMove(neighbourhood: Neighbourhood, state: SearchState): M
   if (neighbourhood.players.length === 0) return undefined;
   const player = pickRandomItem(neighbourhood.players);
   const sourceIndex = player.teamIndex;
-  const targetIndex = neighbourhood.targetIndex ?? pickRandomIndex(state.teamSizes.length);
+  const targetIndex = neighbourhood.targetIndex ?? pickOtherIndex(state.teamSizes.length, sourceIndex);
   if (targetIndex === sourceIndex) return undefined;
 
   // A team with one player fewer has a vacancy, which is drawn like a member and gives a move without a counterpart.
@@ -31,9 +30,17 @@ export function proposeMove(neighbourhood: Neighbourhood, state: SearchState): M
   return { player, counterpart: members[pickRandomIndex(slotCount)], sourceIndex, targetIndex };
 }
 
+/** Draws `moveCount` random moves and applies those that raise the rule cost by at most `maxRuleDelta`. */
+export function applyRandomMoves(state: SearchState, moveCount: number, { maxRuleDelta = Infinity } = {}): void {
+  for (let index = 0; index < moveCount; index++) {
+    const move = proposeMove({ players: state.movablePlayers }, state);
+    if (move && calculateRuleDelta(move) <= maxRuleDelta) applyMove(move, state);
+  }
+}
+
 /** Moves one player of a violated rule: to the partner's team for together, to any team for apart. */
 function focusOnViolation(state: SearchState): Neighbourhood {
-  const { playerA, playerB, kind } = pickRandomItem(findViolations(state));
+  const { playerA, playerB, kind } = pickRandomItem([...state.violatedRules]);
   const [player, partner] = Math.random() < 0.5 ? [playerA, playerB] : [playerB, playerA];
   return {
     players: player.isMovable ? [player] : [],
@@ -52,6 +59,11 @@ function focusOnImbalance(state: SearchState): Neighbourhood {
 
 function pickRandomIndex(length: number): number {
   return Math.floor(Math.random() * length);
+}
+
+/** Returns `excludedIndex` only if `length` is 1. */
+function pickOtherIndex(length: number, excludedIndex: number): number {
+  return (excludedIndex + 1 + pickRandomIndex(length - 1)) % length;
 }
 
 function pickRandomItem<T>(items: T[]): T {

@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Problem } from '../applyCriteria';
-import { findContradictions, findTogetherUnits, isRuleViolated } from '../rules';
+import { findContradictions, findTogetherUnits } from '../rules';
 import { calculateGenderSpreadBound, calculateSpread, calculateStrengthSpreadBound } from '../spread';
 import type { GeneratorRule } from '../types';
-import type { SearchRule, SearchState } from './state';
+import type { SearchState } from './state';
 
 /** The objective, compared field by field in this order. Lower is better. */
 export type Quality = { ruleCost: number; genderSpread: number; strengthSpread: number; sharedKeyCount: number };
@@ -17,10 +17,6 @@ export function compareQuality(first: Quality, second: Quality): number {
     first.strengthSpread - second.strengthSpread ||
     first.sharedKeyCount - second.sharedKeyCount
   );
-}
-
-export function findViolations(state: SearchState): SearchRule[] {
-  return state.rules.filter((rule) => isRuleViolated(rule.kind, rule.playerA.teamIndex === rule.playerB.teamIndex));
 }
 
 export function measureQuality(state: SearchState): Quality {

@@ -1,8 +1,8 @@
 import memoize from 'lodash/memoize';
-import sumBy from 'lodash/sumBy';
 
 import type { Problem } from '../applyCriteria';
 import { BALANCED_GENDERS } from '../genders';
+import { isRuleViolated } from '../rules';
 import type { GeneratorRule } from '../types';
 
 export const UNASSIGNED = -1;
@@ -18,21 +18,28 @@ export type SearchPlayer = {
   genderCounts: TeamTotals | undefined;
   /** For each of this player's previous team keys, its holders in each team. Holders share the array. */
   keyCounts: TeamTotals[];
-  /** The cost of sharing a team with each rule partner: positive for apart, negative for together. */
+  rules: SearchRule[];
+  /** The sum of `sameTeamCost` over the rules with each partner. */
   costByPartner: Map<SearchPlayer, number>;
   /** The sum of `costByPartner` over the partners in each team. */
   ruleCosts: TeamTotals;
 };
 
-export type SearchRule = { playerA: SearchPlayer; playerB: SearchPlayer; kind: GeneratorRule['kind']; weight: number };
+type SearchRule = {
+  playerA: SearchPlayer;
+  playerB: SearchPlayer;
+  kind: GeneratorRule['kind'];
+  /** What the pair adds to `ruleCost` by sharing a team: positive for apart, negative for together. */
+  sameTeamCost: number;
+};
 
 /** An assignment with running totals, which `assignPlayer` keeps current. */
 export type SearchState = {
   players: SearchPlayer[];
   movablePlayers: SearchPlayer[];
   movablePlayersByTeam: SearchPlayer[][];
-  rules: SearchRule[];
-  /** The sum of the weights of the violated rules. */
+  violatedRules: Set<SearchRule>;
+  /** The number of violated rules, with a together rule counting `togetherWeight`. */
   ruleCost: number;
   teamSizes: TeamTotals;
   /** In the order of `BALANCED_GENDERS`. */
@@ -65,6 +72,7 @@ export function createSearchState(problem: Problem, options: SearchOptions): Sea
     strength: player.strength,
     genderCounts: countsByGender.get(player.gender),
     keyCounts: player.previousTeamKeys.map((key) => getKeyCounts(key)),
+    rules: [],
     costByPartner: new Map(),
     ruleCosts: createTotals(),
   }));
@@ -74,17 +82,18 @@ export function createSearchState(problem: Problem, options: SearchOptions): Sea
     playerA: playerById[playerAId],
     playerB: playerById[playerBId],
     kind,
-    weight: kind === 'together' ? togetherWeight : 1,
+    sameTeamCost: kind === 'apart' ? 1 : -togetherWeight,
   }));
   rules.forEach(linkPartners);
 
+  // No player has a team yet, so exactly the together rules are violated.
+  const violatedRules = new Set(rules.filter((rule) => rule.kind === 'together'));
   const state: SearchState = {
     players,
     movablePlayers: players.slice(fixedPlayerCount),
     movablePlayersByTeam: zeroTotals.map(() => []),
-    rules,
-    // No player has a team yet, so no together rule is kept.
-    ruleCost: sumBy(rules, (rule) => (rule.kind === 'together' ? rule.weight : 0)),
+    violatedRules,
+    ruleCost: violatedRules.size * togetherWeight,
     teamSizes: createTotals(),
     genderCounts: [...countsByGender.values()],
     strengthSums: createTotals(),
@@ -114,8 +123,11 @@ export function assignPlayer(state: SearchState, player: SearchPlayer, teamIndex
   updateTotals(state, player, 1);
 }
 
-function linkPartners({ playerA, playerB, kind, weight }: SearchRule): void {
-  const cost = (playerA.costByPartner.get(playerB) ?? 0) + (kind === 'apart' ? weight : -weight);
+function linkPartners(rule: SearchRule): void {
+  const { playerA, playerB } = rule;
+  playerA.rules.push(rule);
+  playerB.rules.push(rule);
+  const cost = (playerA.costByPartner.get(playerB) ?? 0) + rule.sameTeamCost;
   playerA.costByPartner.set(playerB, cost);
   playerB.costByPartner.set(playerA, cost);
 }
@@ -127,8 +139,12 @@ function updateTotals(state: SearchState, player: SearchPlayer, sign: 1 | -1): v
   state.strengthSums[teamIndex] += sign * player.strength;
   if (player.genderCounts) player.genderCounts[teamIndex] += sign;
   state.ruleCost += sign * player.ruleCosts[teamIndex];
-  player.costByPartner.forEach((cost, partner) => {
-    partner.ruleCosts[teamIndex] += sign * cost;
+  player.rules.forEach((rule) => {
+    const partner = rule.playerA === player ? rule.playerB : rule.playerA;
+    partner.ruleCosts[teamIndex] += sign * rule.sameTeamCost;
+    if (partner.teamIndex !== teamIndex) return;
+    if (isRuleViolated(rule.kind, sign === 1)) state.violatedRules.add(rule);
+    else state.violatedRules.delete(rule);
   });
   player.keyCounts.forEach((holderCounts) => {
     const otherHolderCount = sign === 1 ? holderCounts[teamIndex] : holderCounts[teamIndex] - 1;
