@@ -5,6 +5,8 @@
 --   version            unique within the user; a pull pages by it
 --   deleted_at         an ordinary field, from the device's clock
 --   retention_ends_at  when a deleted row is purged or scrubbed, from the server's clock
+--
+-- Each foreign key has an index on both of its columns. Otherwise a cascade may scan the user's rows once a parent.
 
 CREATE TABLE groups (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -45,7 +47,7 @@ CREATE TABLE players (
   FOREIGN KEY (user_id, group_id) REFERENCES groups ON DELETE CASCADE
 );
 CREATE INDEX ON players (user_id, version);
-CREATE INDEX ON players (group_id);
+CREATE INDEX ON players (user_id, group_id);
 CREATE INDEX ON players (retention_ends_at) WHERE retention_ends_at IS NOT NULL;
 
 CREATE TABLE teams (
@@ -63,7 +65,7 @@ CREATE TABLE teams (
   FOREIGN KEY (user_id, group_id) REFERENCES groups ON DELETE CASCADE
 );
 CREATE INDEX ON teams (user_id, version);
-CREATE INDEX ON teams (group_id);
+CREATE INDEX ON teams (user_id, group_id);
 
 CREATE TABLE point_entries (
   user_id uuid NOT NULL,
@@ -82,7 +84,7 @@ CREATE TABLE point_entries (
   FOREIGN KEY (user_id, team_id) REFERENCES teams ON DELETE CASCADE
 );
 CREATE INDEX ON point_entries (user_id, version);
-CREATE INDEX ON point_entries (team_id);
+CREATE INDEX ON point_entries (user_id, team_id);
 CREATE INDEX ON point_entries (retention_ends_at) WHERE retention_ends_at IS NOT NULL;
 
 CREATE TABLE compatibility_rules (
@@ -101,7 +103,7 @@ CREATE TABLE compatibility_rules (
   FOREIGN KEY (user_id, group_id) REFERENCES groups ON DELETE CASCADE
 );
 CREATE INDEX ON compatibility_rules (user_id, version);
-CREATE INDEX ON compatibility_rules (group_id);
+CREATE INDEX ON compatibility_rules (user_id, group_id);
 
 CREATE TABLE timer_presets (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -12,6 +12,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     serializers: {
       req: (request: Request) => ({ id: request.id, method: request.method, url: request.originalUrl }),
       res: (response: Response) => ({ statusCode: response.statusCode }),
+      // pino-http invents an error for every 5xx. The error handler logs the real one.
+      err: () => undefined,
     },
     customLogLevel: (request, response) => {
       const isPoll = request.method === 'GET' && POLLED_PATH.test(request.originalUrl);
