@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const sourceFiles = ['index.tsx', '{app,components,lib,store}/**/*.{ts,tsx}'];
 

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+
 import { AppRoot } from '@/components/AppRoot';
 import { createDeviceServices } from '@/lib/services/deviceServices';
 

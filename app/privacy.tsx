@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { CodeStep } from '@/components/signIn/CodeStep';
 import { EmailStep } from '@/components/signIn/EmailStep';
 import { Screen } from '@/components/ui/Screen';

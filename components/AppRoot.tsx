@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
+
 import { ServicesContext } from '@/lib/hooks/useServices';
 import { setLocale } from '@/lib/i18n';
 import type { Services } from '@/lib/services/types';

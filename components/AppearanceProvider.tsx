@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+
 import { palettes } from '@/lib/theme/palettes';
 import { ThemeContext } from '@/lib/theme/theme';
 import { usePreferencesStore } from '@/store/usePreferencesStore';

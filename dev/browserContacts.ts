@@ -1,6 +1,6 @@
+import type { ContactsAccess, ContactsService } from '@/lib/services/types';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import type { ContactsAccess, ContactsService } from '@/lib/services/types';
 
 const ACCESS_KEY = 'dev.contactsAccess';
 const COUNT_KEY = 'dev.contactCount';

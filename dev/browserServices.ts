@@ -1,5 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { KeyValueStorage, PickedFile, Services, SharingService } from '@/lib/services/types';
+import { getDocumentAsync } from 'expo-document-picker';
+
 import { browserContacts } from './browserContacts';
 import { createFakeGoogleAuthorization } from './fakeGoogleAuthorization';
 

@@ -1,10 +1,11 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { AppRoot } from '@/components/AppRoot';
 import { createDeviceServices } from '@/lib/services/deviceServices';
 import type { Services } from '@/lib/services/types';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
 import { browserServices } from './browserServices';
 import { createFakeGoogleAuthorization } from './fakeGoogleAuthorization';
 
@@ -13,8 +14,10 @@ const isBrowser = Platform.OS === 'web';
 
 /** The dev server runs on the machine that serves this bundle. */
 function getDevServerUrl(): string {
-  const bundlerUrl = isBrowser ? location.href : `http://${Constants.expoConfig?.hostUri}`;
-  return `http://${new URL(bundlerUrl).hostname}:${DEV_SERVER_PORT}`;
+  // Each browser test names its own temporary server.
+  if (isBrowser) return localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${DEV_SERVER_PORT}`;
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return `http://${hostname}:${DEV_SERVER_PORT}`;
 }
 
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? getDevServerUrl());

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+
 import { useImportStore } from './useImportStore';
 import { usePickerStore } from './usePickerStore';
 import { useSheetStore } from './useSheetStore';

@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
 import { create } from 'zustand';
-import type { PickedFile } from '@/lib/services/types';
+
 import type { SkippedRow } from '@/lib/import/selectNewPlayers';
+import type { PickedFile } from '@/lib/services/types';
 
 type ImportState = {
   /** The outcome of the last import, until the organiser dismisses it. */

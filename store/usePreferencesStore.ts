@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import { DEFAULT_END_SOUND_ID, type SoundId } from '@/lib/activity/sounds';
 import type { KeyValueStorage } from '@/lib/services/types';
 import type { GenerationSettings } from '@/lib/teams/generationSettings';

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import type { Session } from '@/lib/api/types';
 import { removeClassroomLink } from '@/lib/classroom/classroomLink';
 import type { KeyValueStorage, Services } from '@/lib/services/types';

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import type { SyncNotice, SyncStatus } from '@/lib/sync';
 
 export const useSyncStore = create<{ status: SyncStatus; notices: SyncNotice[] }>(() => ({

@@ -1,6 +1,8 @@
 import { create } from 'zustand';
+
 import { getElapsedMs, type Timer } from '@/lib/activity/timer';
 import { translate } from '@/lib/i18n';
+
 import { showToast } from './useToastStore';
 
 export const useTimerStore = create<Timer>(() => ({

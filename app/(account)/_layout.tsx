@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { TimerAlarm } from '@/components/activity/TimerAlarm';
 import { TimerBanner } from '@/components/activity/TimerBanner';
 import { GroupsHeader } from '@/components/groups/GroupsHeader';
@@ -10,8 +11,8 @@ import { SheetHost } from '@/components/ui/SheetHost';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { AccountContext } from '@/lib/hooks/useAccount';
 import { useAutomaticSync } from '@/lib/hooks/useAutomaticSync';
-import { useOpenedAccount } from '@/lib/hooks/useOpenedAccount';
 import { useDefaultView } from '@/lib/hooks/useDatabaseQueries';
+import { useOpenedAccount } from '@/lib/hooks/useOpenedAccount';
 import { useSessionStore } from '@/store/useSessionStore';
 
 export default function AccountLayout(): ReactElement {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { DownloadProgress } from '@/components/groups/DownloadProgress';
 import { GroupCard } from '@/components/groups/GroupCard';
 import { GroupsHeader } from '@/components/groups/GroupsHeader';

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { SoundTile } from '@/components/activity/SoundTile';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';

@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
+
 import { EndSoundRow } from '@/components/activity/EndSoundRow';
 import { TimerDial } from '@/components/activity/TimerDial';
 import { DeletePresetButton, TimerPresets } from '@/components/activity/TimerPresets';
@@ -39,6 +40,7 @@ export default function TimerScreen(): ReactElement {
       <Header
         title={translate('timer.title')}
         backIcon="chevron-down"
+        actions={mode === 'countdown' && <DeletePresetButton />}
         switcher={
           <SegmentedControl
             label={translate('timer.modeLabel')}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/ListRow';
 import { ListSheet } from '@/components/ui/ListSheet';
@@ -8,6 +9,7 @@ import { useSound } from '@/lib/hooks/useSound';
 import { translate } from '@/lib/i18n';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
 import { openSheet } from '@/store/useSheetStore';
+
 import { soundIcons } from './soundIcons';
 
 export function EndSoundRow(): ReactElement {

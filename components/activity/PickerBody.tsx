@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +11,7 @@ import type { Candidate } from '@/lib/activity/spin';
 import { usePicker } from '@/lib/hooks/usePicker';
 import { translate, type MessageKey } from '@/lib/i18n';
 import { setExcludesResults, usePickerStore } from '@/store/usePickerStore';
+
 import { PickerReel } from './PickerReel';
 
 export function PickerBody({ candidates }: { candidates: Candidate[] }): ReactElement {

@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import {
@@ -23,6 +24,7 @@ import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
+
 import { PickerResult } from './PickerResult';
 
 const MIN_CARD_HEIGHT = 124;

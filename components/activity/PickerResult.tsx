@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Entrance } from '@/components/ui/Entrance';
 import { FittedTitle } from '@/components/ui/FittedTitle';
 import { Text } from '@/components/ui/Text';
 import type { Candidate } from '@/lib/activity/spin';
 import { translate } from '@/lib/i18n';
-import { radii, spacing } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/theme';
+import { radii, spacing } from '@/lib/theme/tokens';
 
 export function PickerResult({
   winner,

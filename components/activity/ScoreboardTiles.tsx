@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { FittedTitle } from '@/components/ui/FittedTitle';
 import { Icon } from '@/components/ui/Icon';
 import { Numerals } from '@/components/ui/Numerals';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +10,7 @@ import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { useSoundStore } from '@/store/useSoundStore';
+
 import { soundIcons } from './soundIcons';
 
 export function SoundTile({ soundId }: { soundId: SoundId }): ReactElement {

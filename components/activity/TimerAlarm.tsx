@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+
 import { getRemainingMs } from '@/lib/activity/timer';
 import { runAction } from '@/lib/hooks/useAction';
 import { useIsAppInForeground } from '@/lib/hooks/useIsAppInForeground';

@@ -1,5 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Numerals } from '@/components/ui/Numerals';

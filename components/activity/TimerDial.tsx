@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+
 import { Numerals } from '@/components/ui/Numerals';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,6 +13,7 @@ import { usePalette } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
 import { useTimerStore } from '@/store/useTimerStore';
+
 import { DurationSheet } from './DurationSheet';
 
 const TICK_INTERVAL_MS = 50;

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -17,6 +18,7 @@ import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesSt
 import { openSheet } from '@/store/useSheetStore';
 import { resetTimer, useTimerStore } from '@/store/useTimerStore';
 import { showToast } from '@/store/useToastStore';
+
 import { DurationSheet } from './DurationSheet';
 
 const BUILT_IN_SECONDS = [30, 60, 300, 600];

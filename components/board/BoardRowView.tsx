@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { PlayerChip } from '@/components/teams/PlayerChip';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Row';

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
 import { Text } from '@/components/ui/Text';
 import type { ChipHit } from '@/lib/teams/boardHitTest';
 import type { SectionFrame } from '@/lib/teams/boardLayout';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { floatingShadow, radii, spacing } from '@/lib/theme/tokens';
+
 import type { ChipDrag } from './useChipDrag';
 
 type LiftedChipProps = Pick<ChipDrag, 'chipPosition'> & { chip: ChipHit; name: string };

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
+
 import { LIST_BOTTOM_PADDING, useColumns } from '@/components/ui/GridList';
 import type { Player } from '@/lib/api/types';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { SECTION_GAP, buildBoardLayout } from '@/lib/teams/boardLayout';
+
 import { BoardRowView } from './BoardRowView';
 import { LiftedChip, TargetHighlight } from './DragOverlays';
 import { useChipDrag, type DropZoneState } from './useChipDrag';

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { translate } from '@/lib/i18n';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
+
 import type { DropZoneState } from './useChipDrag';
 
 /** Covers the action bar during a drag, so that Unassigned is in reach wherever the list is scrolled. */

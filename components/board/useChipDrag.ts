@@ -15,6 +15,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { LIST_BOTTOM_PADDING } from '@/components/ui/GridList';
 import { playHaptic } from '@/lib/haptics';
 import { runAction } from '@/lib/hooks/useAction';

@@ -1,5 +1,6 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { GridList } from '@/components/ui/GridList';
 import { Fill } from '@/components/ui/Row';
 import { ContentWidthContext } from '@/components/ui/ScreenBody';
@@ -11,6 +12,7 @@ import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
 import { translate } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
+
 import { PreviewSummary } from './PreviewSummary';
 import { PreviewTeamCard } from './PreviewTeamCard';
 

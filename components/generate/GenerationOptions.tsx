@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';

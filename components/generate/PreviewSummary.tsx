@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { ruleIcons } from '@/components/rules/RuleCard';
 import { Banner } from '@/components/ui/Banner';
 import { ListSheet } from '@/components/ui/ListSheet';

@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { applyLineup, planTeams, type Lineup } from '@/lib/db/lineups';
 import { useDatabase } from '@/lib/hooks/useAccount';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Spinner } from '@/components/ui/Skeleton';
 import { translate } from '@/lib/i18n';
 import { useSyncStore } from '@/store/useSyncStore';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +16,7 @@ import { formatRelativeTime } from '@/lib/i18n/dates';
 import { getGroupPath } from '@/lib/routes';
 import { sizes, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
+
 import { TeamColourStrip } from './TeamColourStrip';
 import { useGroupActions } from './useGroupActions';
 
@@ -39,7 +41,7 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
         <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        <Row wraps style={styles.counts}>
+        <Row gap="md" wraps>
           <Count
             icon="people-outline"
             value={playerCount}
@@ -95,7 +97,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   name: { marginRight: spacing.xl },
-  counts: { columnGap: spacing.md },
   lastChange: { marginLeft: 'auto' },
   footer: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   menuButton: { position: 'absolute', top: spacing.xs, right: spacing.xxs },

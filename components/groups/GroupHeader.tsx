@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { SyncButton } from '@/components/sync/SyncButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +14,7 @@ import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
+
 import { useGroupActions } from './useGroupActions';
 
 type Props = { selectedTab: string; onSelectTab: (tab: string) => void };

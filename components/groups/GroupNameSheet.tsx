@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet, SheetContent } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

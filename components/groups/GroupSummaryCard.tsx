@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
+
 import { TeamColourStrip } from './TeamColourStrip';
 
 export function GroupSummaryCard(): ReactElement {

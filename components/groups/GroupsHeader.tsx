@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Header } from '@/components/ui/Header';
 import { translate } from '@/lib/i18n';

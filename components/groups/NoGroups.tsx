@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ShirtsIllustration } from '@/components/ui/ShirtsIllustration';
 import { Skeleton } from '@/components/ui/Skeleton';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { teamColourNames } from '@/lib/theme/teamColours';
 import { usePalette } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';

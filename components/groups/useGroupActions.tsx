@@ -5,6 +5,7 @@ import { useDatabase } from '@/lib/hooks/useAccount';
 import { translate } from '@/lib/i18n';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
+
 import { GroupNameSheet } from './GroupNameSheet';
 
 type GroupActions = {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getClassroomErrorCode } from '@/lib/classroom/ClassroomError';
 import { translate } from '@/lib/i18n';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GridList } from '@/components/ui/GridList';
@@ -9,6 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ClassroomCourse } from '@/lib/api/types';
 import { useCourses } from '@/lib/hooks/useClassroomQueries';
 import { translate } from '@/lib/i18n';
+
 import { ClassroomFailure } from './ClassroomFailure';
 
 type Props = { onConnect: () => unknown; onSelect: (course: ClassroomCourse) => void };

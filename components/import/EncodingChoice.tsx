@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/ListRow';
 import { ScreenBody } from '@/components/ui/ScreenBody';
@@ -26,6 +27,9 @@ export function EncodingChoice({
             <LinkRow label={sample} onPress={() => onSelect(encoding)} />
           </Card>
         ))}
+        <Text variant="caption" color="textSecondary">
+          {translate('import.file.encodingFallback')}
+        </Text>
       </ScrollContent>
     </ScreenBody>
   );

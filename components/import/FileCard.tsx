@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectRow } from '@/components/ui/SelectRow';

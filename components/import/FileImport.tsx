@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRosterReading } from '@/lib/hooks/useRosterFile';
 import { translate } from '@/lib/i18n';
 import type { ReadOptions } from '@/lib/import/readSpreadsheet';
+
 import { describeImportError } from './describeImportError';
 import { EncodingChoice } from './EncodingChoice';
 import { FileCard } from './FileCard';

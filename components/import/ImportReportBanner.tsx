@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { TextButton } from '@/components/ui/TextButton';
@@ -8,6 +9,7 @@ import type { SkippedRow } from '@/lib/import/selectNewPlayers';
 import { spacing } from '@/lib/theme/tokens';
 import { setImportReport, useImportStore } from '@/store/useImportStore';
 import { openSheet } from '@/store/useSheetStore';
+
 import { describeSkipReason } from './PreviewRow';
 
 function showSkippedRows(skippedRows: SkippedRow[]): void {

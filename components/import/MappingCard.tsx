@@ -1,5 +1,6 @@
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { SelectRow, type SelectOption } from '@/components/ui/SelectRow';
 import { translate } from '@/lib/i18n';
@@ -36,16 +37,14 @@ function listHeaderRowOptions(rows: string[][]): SelectOption<number | null>[] {
 type Props = { rows: string[][]; mapping: ColumnMapping; onChange: (mapping: ColumnMapping) => void };
 
 export function MappingCard({ rows, mapping, onChange }: Props): ReactElement {
-  const columns = listColumnOptions(rows, mapping.headerRowIndex);
-  const optionalColumns: SelectOption<number | null>[] = [
+  const columns: SelectOption<number | null>[] = [
     { value: null, name: translate('import.file.noColumn') },
-    ...columns,
+    ...listColumnOptions(rows, mapping.headerRowIndex),
   ];
-  const [firstNameIndex, secondNameIndex = null] = mapping.nameColumnIndexes;
+  const [firstNameIndex = null, secondNameIndex = null] = mapping.nameColumnIndexes;
 
-  function setNameColumns(firstIndex: number, secondIndex: number | null): void {
-    const hasSecondColumn = secondIndex !== null && secondIndex !== firstIndex;
-    onChange({ ...mapping, nameColumnIndexes: hasSecondColumn ? [firstIndex, secondIndex] : [firstIndex] });
+  function setNameColumns(...indexes: (number | null)[]): void {
+    onChange({ ...mapping, nameColumnIndexes: [...new Set(indexes)].filter((index) => index !== null) });
   }
 
   return (
@@ -58,19 +57,19 @@ export function MappingCard({ rows, mapping, onChange }: Props): ReactElement {
       />
       <SelectRow
         label={translate('import.file.secondNameColumn')}
-        options={optionalColumns}
+        options={columns}
         value={secondNameIndex}
         onChange={(index) => setNameColumns(firstNameIndex, index)}
       />
       <SelectRow
         label={translate('players.gender')}
-        options={optionalColumns}
+        options={columns}
         value={mapping.genderColumnIndex}
         onChange={(genderColumnIndex) => onChange({ ...mapping, genderColumnIndex })}
       />
       <SelectRow
         label={translate('players.strength')}
-        options={optionalColumns}
+        options={columns}
         value={mapping.strengthColumnIndex}
         onChange={(strengthColumnIndex) => onChange({ ...mapping, strengthColumnIndex })}
       />

@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SelectionList } from '@/components/ui/SelectionList';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useImportPlayers } from '@/lib/hooks/useImportPlayers';
 import { translate } from '@/lib/i18n';
 import { selectNewPlayers } from '@/lib/import/selectNewPlayers';
+
 import { ImportActionBar } from './ImportActionBar';
 import { describeSkipReason } from './PreviewRow';
 

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { CheckRow } from '@/components/ui/CheckRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';

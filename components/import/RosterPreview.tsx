@@ -2,6 +2,7 @@ import attempt from 'lodash/attempt';
 import xor from 'lodash/xor';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { PlayerDetails } from '@/components/players/PlayerDetails';
 import { Banner } from '@/components/ui/Banner';
 import { CardSegment } from '@/components/ui/CardSegment';
@@ -14,6 +15,7 @@ import { translate } from '@/lib/i18n';
 import { parsePlayerRows } from '@/lib/import/parsePlayerRows';
 import { suggestColumnMapping } from '@/lib/import/suggestColumnMapping';
 import { spacing } from '@/lib/theme/tokens';
+
 import { describeImportError } from './describeImportError';
 import { ImportActionBar } from './ImportActionBar';
 import { MappingCard } from './MappingCard';

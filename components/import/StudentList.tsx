@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { useStudents } from '@/lib/hooks/useClassroomQueries';
 import { translate } from '@/lib/i18n';
+
 import { ClassroomFailure } from './ClassroomFailure';
 import { NameSelection } from './NameSelection';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { setPlayersActive } from '@/lib/db/players';
 import { useDatabase } from '@/lib/hooks/useAccount';

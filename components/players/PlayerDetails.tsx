@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Player } from '@/lib/api/types';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { GridList } from '@/components/ui/GridList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +14,7 @@ import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { spacing } from '@/lib/theme/tokens';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
+
 import { ActiveCountHeader } from './ActiveCountHeader';
 import { PlayerRow } from './PlayerRow';
 

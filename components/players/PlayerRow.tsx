@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Fill } from '@/components/ui/Row';
 import { SwitchIndicator } from '@/components/ui/Switch';
@@ -11,6 +12,7 @@ import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
+
 import { PlayerDetails, describePlayerDetails } from './PlayerDetails';
 import { PlayerSheet } from './PlayerSheet';
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -14,6 +15,7 @@ import { translate } from '@/lib/i18n';
 import { DEFAULT_STRENGTH, MAX_PLAYER_NAME_LENGTH } from '@/lib/limits';
 import { closeSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
+
 import { strengthLevels } from './PlayerDetails';
 
 const genders: Gender[] = ['female', 'male', 'other', 'unset'];

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +15,7 @@ import { translate } from '@/lib/i18n';
 import type { DescribedRule } from '@/lib/teams/describeRules';
 import { spacing } from '@/lib/theme/tokens';
 import { showToast } from '@/store/useToastStore';
+
 import { RuleKindSwitcher } from './RuleKindSwitcher';
 
 export const ruleIcons = { apart: 'unlink-outline', together: 'link-outline' } as const;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { RuleKind } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';

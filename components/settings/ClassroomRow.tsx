@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';

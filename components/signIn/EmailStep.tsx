@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { BrandMark } from '@/components/ui/BrandMark';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { translate } from '@/lib/i18n';
@@ -7,6 +8,7 @@ import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
 import { useSyncStore } from '@/store/useSyncStore';
+
 import { SyncSheet, syncStateIcons } from './SyncSheet';
 
 const MAX_BADGE_COUNT = 99;

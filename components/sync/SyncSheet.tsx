@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet, SheetContent } from '@/components/ui/Sheet';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet, SheetContent } from '@/components/ui/Sheet';

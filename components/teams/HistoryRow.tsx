@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { PointEntryWithTotal } from '@/lib/db/pointEntries';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
 import { assignLatecomers } from '@/lib/generator/assignLatecomers';

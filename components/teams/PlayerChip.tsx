@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import { Chip } from '@/components/ui/Chip';
 import type { Player } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';

@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GridList } from '@/components/ui/GridList';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Row';
 import { Score } from '@/components/ui/Score';
@@ -11,6 +12,7 @@ import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
 import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { radii, spacing } from '@/lib/theme/tokens';
+
 import { PointButton } from './PointButton';
 
 type Props = { team: TeamWithPoints; memberCount: number; memberNames: string; isLeader: boolean; width: number };

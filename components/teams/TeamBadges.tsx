@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+
 import { GridList, useColumns } from '@/components/ui/GridList';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { attachMembers, formatPlayerName } from '@/lib/teams/members';
 import { getStanding } from '@/lib/teams/ranking';
 import { spacing } from '@/lib/theme/tokens';
+
 import { TeamBadge } from './TeamBadge';
 
 const MIN_BADGE_WIDTH = 130;

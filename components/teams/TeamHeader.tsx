@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+
+import { SyncButton } from '@/components/sync/SyncButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Team } from '@/lib/api/types';
@@ -8,7 +10,7 @@ import { useGoBack } from '@/lib/hooks/useGoBack';
 import { translate } from '@/lib/i18n';
 import { closeSheet, openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
-import { SyncButton } from '@/components/sync/SyncButton';
+
 import { TeamSheet } from './TeamSheet';
 
 export function TeamHeader({ team }: { team: Team }): ReactElement {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { Chip } from '@/components/ui/Chip';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { Row } from '@/components/ui/Row';
@@ -10,6 +11,7 @@ import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { formatPlayerName } from '@/lib/teams/members';
 import { openSheet } from '@/store/useSheetStore';
+
 import { PlayerChip } from './PlayerChip';
 import { usePlayerMenu } from './usePlayerMenu';
 

@@ -1,5 +1,6 @@
 import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { Row } from '@/components/ui/Row';
 import { Score } from '@/components/ui/Score';
 import { ContentWidthContext } from '@/components/ui/ScreenBody';
@@ -14,6 +15,7 @@ import { MAX_REASON_LENGTH } from '@/lib/limits';
 import { describeStanding, getStanding } from '@/lib/teams/ranking';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
+
 import { CustomPointsSheet } from './CustomPointsSheet';
 import { PointButton } from './PointButton';
 

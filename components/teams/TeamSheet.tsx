@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -24,6 +25,8 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
   const nameField = useNameField(team.name, MAX_TEAM_NAME_LENGTH);
   const [colour, setColour] = useState(team.colour);
   const deletion = useAction(onDelete);
+  // Six swatches a row, or four where six would be narrower than a touch target.
+  const swatchBasis = useWindowDimensions().width < 360 ? '20%' : '14%';
 
   const submission = useAction(async () => {
     if (!nameField.validate()) return;
@@ -50,7 +53,7 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
           selectTextOnFocus
         />
         <Field label={translate('teams.colourLabel')}>
-          <Row role="radiogroup" aria-label={translate('teams.colourLabel')} wraps style={styles.swatches}>
+          <Row role="radiogroup" aria-label={translate('teams.colourLabel')} wraps>
             {teamColourNames.map((name) => (
               <Touchable
                 key={name}
@@ -58,7 +61,7 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
                 aria-label={translate(`colours.${name}`)}
                 aria-checked={teamColours[name] === colour}
                 onPress={() => setColour(teamColours[name])}
-                style={[styles.swatch, { backgroundColor: teamColours[name] }]}
+                style={[styles.swatch, { backgroundColor: teamColours[name], flexBasis: swatchBasis }]}
               >
                 {teamColours[name] === colour && <Icon name="checkmark" size={iconSizes.lg} color="onFill" />}
               </Touchable>
@@ -71,11 +74,8 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
 }
 
 const styles = StyleSheet.create({
-  swatches: { justifyContent: 'space-between', columnGap: 0 },
-  // Six swatches a row.
   swatch: {
-    width: '15%',
-    minWidth: sizes.touchTarget,
+    flexGrow: 1,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { Row } from './Row';
 import { Text } from './Text';
 

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { translate } from '@/lib/i18n';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

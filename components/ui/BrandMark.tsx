@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Rect } from 'react-native-svg';
+
 import { teamColours } from '@/lib/theme/teamColours';
 import { usePalette } from '@/lib/theme/theme';
 

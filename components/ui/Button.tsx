@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+
 import type { ColorToken } from '@/lib/theme/palettes';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { floatingShadow, radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Card } from './Card';
 
 type Props = { index: number; itemCount: number; children: ReactNode };

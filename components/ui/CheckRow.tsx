@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import { iconSizes } from '@/lib/theme/tokens';
+
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

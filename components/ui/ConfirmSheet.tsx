@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { useAction } from '@/lib/hooks/useAction';
 import { translate } from '@/lib/i18n';
 import { closeSheet } from '@/store/useSheetStore';
+
 import { Button } from './Button';
 import { Sheet, SheetContent } from './Sheet';
 import { Text } from './Text';

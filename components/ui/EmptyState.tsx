@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
 import { durations, spacing } from '@/lib/theme/tokens';
 
 /** Fades in and rises by `offset` points on mount. Reanimated skips the animation under reduced motion. */

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import { translate } from '@/lib/i18n';
+
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ onRetry }: { onRetry: () => unknown }): ReactElement {

@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
 import { spacing } from '@/lib/theme/tokens';
+
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {

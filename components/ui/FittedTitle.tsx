@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
+
 import { Text } from './Text';
 
 const MIN_FONT_SIZE = 12;

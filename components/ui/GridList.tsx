@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+
 import { spacing } from '@/lib/theme/tokens';
+
 import { ContentWidthContext } from './ScreenBody';
 
 /** Lets the last row scroll clear of a toast or a floating button. */

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { useGoBack } from '@/lib/hooks/useGoBack';
 import { translate } from '@/lib/i18n';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';

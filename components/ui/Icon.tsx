@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
+
 import type { ColorToken } from '@/lib/theme/palettes';
 import { usePalette } from '@/lib/theme/theme';
 import { iconSizes } from '@/lib/theme/tokens';

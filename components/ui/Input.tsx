@@ -1,5 +1,6 @@
 import { useContext, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
+
 import { ThemeContext, createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { typography } from '@/lib/theme/tokens';
 

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { useNameSearch } from '@/lib/hooks/useNameSearch';
 import { spacing } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
+
 import { CheckRow } from './CheckRow';
 import { ListRow, type ListRowProps } from './ListRow';
 import { NoMatches, SearchField } from './SearchField';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { spacing } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
+
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 

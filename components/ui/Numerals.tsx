@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import type { ColorToken } from '@/lib/theme/palettes';
+
 import { Text } from './Text';
 
 /** The advance of a tabular digit in Barlow Condensed ExtraBold, in ems, rounded up. */

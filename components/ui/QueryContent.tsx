@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 

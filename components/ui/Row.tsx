@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+
 import { spacing } from '@/lib/theme/tokens';
 
 type Props = ViewProps & { gap?: keyof typeof spacing; wraps?: boolean };

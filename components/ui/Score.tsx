@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+
 import { formatNumber } from '@/lib/i18n';
 import { durations } from '@/lib/theme/tokens';
+
 import { Numerals, type NumeralsProps } from './Numerals';
 
 /** A number that pulses when it changes. In a recycled cell, give it a `key` so that reuse is not taken for a change. */

@@ -2,9 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { sizes, spacing } from '@/lib/theme/tokens';
 import { useIsSheetOpen } from '@/store/useSheetStore';
+
 import { Row } from './Row';
 import { ToastOutlet } from './ToastOutlet';
 

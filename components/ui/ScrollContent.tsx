@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { spacing } from '@/lib/theme/tokens';
 
 /** Scrolling content inside the screen margins, for screens that are not lists. */

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { sizes } from '@/lib/theme/tokens';
+
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

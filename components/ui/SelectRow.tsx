@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import { openSheet } from '@/store/useSheetStore';
+
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ListSheet } from './ListSheet';

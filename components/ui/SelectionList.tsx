@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useNameSearch } from '@/lib/hooks/useNameSearch';
 import { translate } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
+
 import { CardSegment } from './CardSegment';
 import { CheckRow } from './CheckRow';
 import { GridList } from './GridList';

@@ -2,11 +2,13 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
+
 import { Banner } from './Banner';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';

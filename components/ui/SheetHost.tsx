@@ -1,5 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+
 import { useSheetStore } from '@/store/useSheetStore';
+
 import { Fill } from './Row';
 
 /** Draws the open sheet over `children` and hides them from screen readers meanwhile. See docs/adr/001-sheets.md. */

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { teamColours } from '@/lib/theme/teamColours';
+
 import { Icon } from './Icon';
 
 const MAX_SHIRT_SIZE = 104;

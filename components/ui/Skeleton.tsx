@@ -1,9 +1,11 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+
 import { translate } from '@/lib/i18n';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
+
 import { Row } from './Row';
 import { Text } from './Text';
 

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { durations, radii } from '@/lib/theme/tokens';
+
 import { ListRow } from './ListRow';
 
 const THUMB_SIZE = 22;

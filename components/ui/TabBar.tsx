@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import type { ColorToken } from '@/lib/theme/palettes';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';

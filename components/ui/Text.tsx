@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
 import type { ColorToken } from '@/lib/theme/palettes';
 import { usePalette } from '@/lib/theme/theme';
 import { typography, type TextVariant } from '@/lib/theme/tokens';

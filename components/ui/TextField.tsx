@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
+
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing, typography } from '@/lib/theme/tokens';
+
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 

@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+
 import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { floatingShadow, sizes, spacing } from '@/lib/theme/tokens';
 import { hideToast, useToastStore } from '@/store/useToastStore';
+
 import { Banner } from './Banner';
 import { Entrance } from './Entrance';
 import { TextButton } from './TextButton';

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/lib/api/client';
 import type { ClassroomCourse, ClassroomStudent } from '@/lib/api/types';
 import type { Services } from '@/lib/services/types';
+
 import { ClassroomError, getClassroomErrorCode } from './ClassroomError';
 import { readClassroomLink, removeClassroomLink, writeClassroomLink, type ClassroomLink } from './classroomLink';
 

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+
 import { translate } from '@/lib/i18n';
 import { showToast } from '@/store/useToastStore';
 

@@ -1,10 +1,12 @@
 import difference from 'lodash/difference';
+
 import type { CompatibilityRule, Player } from '@/lib/api/types';
 import { assignPlayers, type PlayerAssignment } from '@/lib/db/players';
 import { findViolatedRules } from '@/lib/generator/rules';
 import { translate } from '@/lib/i18n';
 import { getTeamName } from '@/lib/teams/members';
 import { showToast } from '@/store/useToastStore';
+
 import { useDatabase } from './useAccount';
 import { useGroupContent } from './useGroupContent';
 

@@ -1,5 +1,6 @@
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { useEffect } from 'react';
+
 import { useAccount } from './useAccount';
 import { useIsAppInForeground } from './useIsAppInForeground';
 

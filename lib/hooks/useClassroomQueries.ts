@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import type { ClassroomStudent } from '@/lib/api/types';
 import type { CourseOption } from '@/lib/classroom/classroomClient';
+
 import { useAccount } from './useAccount';
 
 // `gcTime: 0` drops each result with its screen, so every visit asks again and no roster lingers in memory.

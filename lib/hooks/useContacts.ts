@@ -1,5 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import type { ContactsAccess } from '@/lib/services/types';
+
 import { useIsAppInForeground } from './useIsAppInForeground';
 import { useServices } from './useServices';
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { useIsAppInForeground } from './useIsAppInForeground';
 
 /** Returns `Date.now()`, refreshed every `intervalMs` and on return to the foreground. `null` stops the refresh. */

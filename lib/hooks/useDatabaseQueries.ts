@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+
 import type { CompatibilityRule, EntityName, Group, Player, TeamView, TimerPreset } from '@/lib/api/types';
 import { getGroup, listDeletedGroups, listGroups, type GroupSummary } from '@/lib/db/groups';
 import { listPlayers } from '@/lib/db/players';
@@ -8,6 +9,7 @@ import { listPresets } from '@/lib/db/presets';
 import { listRules } from '@/lib/db/rules';
 import { listTeams, type TeamWithPoints } from '@/lib/db/teams';
 import { getDefaultView } from '@/lib/db/user';
+
 import { useAccount, useDatabase } from './useAccount';
 
 /** The entities that each query reads, by the first element of its key. */

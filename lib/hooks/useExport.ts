@@ -7,6 +7,7 @@ import type { ExportOptions, TeamSheet } from '@/lib/export/teamSheet';
 import { buildExportLabels } from '@/lib/teams/exportLabels';
 import { attachMembers, listUnassignedPlayers } from '@/lib/teams/members';
 import { waitForNextPaint } from '@/lib/waitForNextPaint';
+
 import { useGroupContent } from './useGroupContent';
 import { useServices } from './useServices';
 

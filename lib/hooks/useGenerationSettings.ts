@@ -1,5 +1,6 @@
 import { createDefaultSettings, type GenerationSettings } from '@/lib/teams/generationSettings';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
+
 import { useGroupContent } from './useGroupContent';
 
 export type SettingsControl = {

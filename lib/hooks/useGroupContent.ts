@@ -1,6 +1,8 @@
 import { createContext } from 'react';
+
 import type { CompatibilityRule, Group, Player } from '@/lib/api/types';
 import type { TeamWithPoints } from '@/lib/db/teams';
+
 import { useRequiredContext } from './useRequiredContext';
 
 /** `players` are in alphabetical order and `teams` in their own order. */

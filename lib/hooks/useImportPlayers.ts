@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+
 import type { PlayerSource } from '@/lib/api/types';
 import { addPlayers, type PlayerDraft } from '@/lib/db/players';
 import type { PlayerIdentity, PlayerSelection } from '@/lib/import/selectNewPlayers';
 import { DEFAULT_STRENGTH } from '@/lib/limits';
 import { getGroupPath } from '@/lib/routes';
 import { setImportReport } from '@/store/useImportStore';
+
 import { useDatabase } from './useAccount';
 import { useGroupContent } from './useGroupContent';
 

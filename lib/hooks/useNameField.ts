@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { validateName, validateOptionalText } from '@/lib/forms';
 
 type NameField = {

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+
 import { createApiClient } from '@/lib/api/client';
 import type { Session } from '@/lib/api/types';
 import { createClassroomClient } from '@/lib/classroom/classroomClient';
@@ -10,6 +11,7 @@ import { createSyncEngine } from '@/lib/sync';
 import { resetAccountStores } from '@/store/resetAccountStores';
 import { expireSession } from '@/store/useSessionStore';
 import { addSyncNotice, setSyncStatus } from '@/store/useSyncStore';
+
 import type { Account } from './useAccount';
 import { invalidateDatabaseQueries } from './useDatabaseQueries';
 import { useServices } from './useServices';

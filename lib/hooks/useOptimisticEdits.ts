@@ -1,9 +1,11 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
 import type { Player } from '@/lib/api/types';
 import { updatePlayer } from '@/lib/db/players';
 import { addPoints } from '@/lib/db/pointEntries';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { playHaptic } from '@/lib/haptics';
+
 import { useAccount } from './useAccount';
 
 type OptimisticEdit<Row> = { queryKey: QueryKey; id: string; updateRow: (row: Row) => Row; commit: Promise<void> };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { SPIN_DURATION_MS, createSpin, type Candidate, type Spin } from '@/lib/activity/spin';
 import { playHaptic } from '@/lib/haptics';
 import { translate } from '@/lib/i18n';

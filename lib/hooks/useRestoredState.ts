@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+
 import { persistPreferences, restorePreferences } from '@/store/usePreferencesStore';
 import { restoreSession } from '@/store/useSessionStore';
+
 import { useServices } from './useServices';
 
 /** Loads the stored preferences and session, without the network. Returns true once they are loaded; throws a failure. */

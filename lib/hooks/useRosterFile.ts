@@ -1,4 +1,5 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import { ImportError } from '@/lib/import/ImportError';
 import { MAX_FILE_BYTES } from '@/lib/import/limits';
 import { listEncodingSamples, type EncodingSample } from '@/lib/import/listEncodingSamples';
@@ -6,6 +7,7 @@ import { readSpreadsheet, type ReadOptions, type Spreadsheet } from '@/lib/impor
 import type { PickedFile } from '@/lib/services/types';
 import { waitForNextPaint } from '@/lib/waitForNextPaint';
 import { setPickedFile, useImportStore } from '@/store/useImportStore';
+
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 

@@ -4,6 +4,7 @@ import { findContradictions } from '@/lib/generator/rules';
 import { translate } from '@/lib/i18n';
 import { describeRules } from '@/lib/teams/describeRules';
 import { showToast } from '@/store/useToastStore';
+
 import { useDatabase } from './useAccount';
 import { useGroupContent } from './useGroupContent';
 

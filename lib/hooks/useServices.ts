@@ -1,5 +1,7 @@
 import { createContext } from 'react';
+
 import type { Services } from '@/lib/services/types';
+
 import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);

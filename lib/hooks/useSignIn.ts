@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { z } from 'zod';
+
 import { ApiError } from '@/lib/api/ApiError';
 import { createApiClient } from '@/lib/api/client';
 import { getLanguage, translate } from '@/lib/i18n';
 import { startSession, useSessionStore } from '@/store/useSessionStore';
 import { showToast } from '@/store/useToastStore';
+
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 

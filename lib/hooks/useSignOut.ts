@@ -1,6 +1,7 @@
 import { countPendingChanges } from '@/lib/sync';
 import { updatePreferences } from '@/store/usePreferencesStore';
 import { endSession } from '@/store/useSessionStore';
+
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
 

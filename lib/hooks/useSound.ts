@@ -1,5 +1,6 @@
 import type { SoundId } from '@/lib/activity/sounds';
 import { useSoundStore } from '@/store/useSoundStore';
+
 import { useServices } from './useServices';
 
 type SoundControls = { playSound: (soundId: SoundId) => Promise<void>; stopSound: () => void };

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import type { CompatibilityRule, Player } from '@/lib/api/types';
 import { evaluateTeams, type TeamEvaluation } from '@/lib/generator/evaluateTeams';
 import { generateTeams } from '@/lib/generator/generateTeams';

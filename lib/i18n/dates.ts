@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+
 import { getLocaleTag, translate } from '.';
 
 export const MINUTE_MS = 60_000;

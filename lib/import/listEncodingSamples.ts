@@ -3,8 +3,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { normalizeText } from '@/lib/text';
 
-import { ImportError } from './ImportError';
 import { joinCells } from './cellValues';
+import { ImportError } from './ImportError';
 import { readSpreadsheet } from './readSpreadsheet';
 import { suggestColumnMapping } from './suggestColumnMapping';
 

@@ -7,6 +7,7 @@ import {
   type ContactsPermissionResponse,
 } from 'expo-contacts';
 import { openSettings } from 'expo-linking';
+
 import type { ContactsAccess, ContactsService } from './types';
 
 function parseAccess({ granted, accessPrivileges }: ContactsPermissionResponse): ContactsAccess {

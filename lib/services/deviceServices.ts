@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Storage } from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
+
 import { contactsService } from './contactsService';
 import { createGoogleAuthorization } from './googleAuthorization';
 import { sharingService } from './sharingService';

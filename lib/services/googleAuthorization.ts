@@ -1,6 +1,7 @@
 import { AuthRequest, Prompt, TokenError, exchangeCodeAsync, refreshAsync, revokeAsync } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
 import type { GoogleAuthorization } from './types';
 
 export const OAUTH_REDIRECT_PATH = '/oauthredirect';

@@ -2,8 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
 import { FILE_TYPES, type FileFormat } from '@/lib/export/fileTypes';
 import { PAGE_MARGIN_POINTS } from '@/lib/export/pageStyles';
+
 import type { SharingService } from './types';
 
 /** A4, in points. Only iOS reads `margins`; Android reads the page's `@page` rule. */

@@ -1,6 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import once from 'lodash/once';
+
 import type { SoundId } from '@/lib/activity/sounds';
+
 import type { SoundService } from './types';
 
 const soundAssets: Record<SoundId, number> = {

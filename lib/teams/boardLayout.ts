@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
+
 import type { Player } from '@/lib/api/types';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
 import { attachMembers, listUnassignedPlayers } from './members';
 
 export const SECTION_GAP = spacing.sm;

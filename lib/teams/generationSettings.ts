@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+
 import type { TeamCountSettings } from '@/lib/generator/teamCount';
 import type { Criteria } from '@/lib/generator/types';
 import { MAX_TEAM_COUNT } from '@/lib/limits';

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+
 import type { Player } from '@/lib/api/types';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { translate } from '@/lib/i18n';

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { palettes, type Palette, type ThemeName } from './palettes';
 
 export const ThemeContext = createContext<ThemeName>('dark');

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { AccountCard } from '@/components/settings/AccountCard';
 import { ClassroomRow } from '@/components/settings/ClassroomRow';
 import { TeamViewSwitcher } from '@/components/teams/TeamViewSwitcher';

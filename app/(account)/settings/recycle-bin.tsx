@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { DeletedGroupCard } from '@/components/settings/DeletedGroupCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GridList } from '@/components/ui/GridList';

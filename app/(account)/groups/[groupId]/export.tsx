@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+
+import { GroupSummaryCard } from '@/components/groups/GroupSummaryCard';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +17,6 @@ import { useExport, type ExportTarget } from '@/lib/hooks/useExport';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
-import { GroupSummaryCard } from '@/components/groups/GroupSummaryCard';
 
 const formats = [
   { id: 'pdf', icon: 'document-text-outline' },

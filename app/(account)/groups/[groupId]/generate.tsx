@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+
 import { GenerateContent } from '@/components/generate/GenerateContent';
 import { GenerationOptions } from '@/components/generate/GenerationOptions';
 import { TeamCountControl } from '@/components/generate/TeamCountControl';

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import keyBy from 'lodash/keyBy';
 import type { ReactElement } from 'react';
+
 import { PickerBody } from '@/components/activity/PickerBody';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { ScoreboardTiles } from '@/components/activity/ScoreboardTiles';
 import { TimerBanner } from '@/components/activity/TimerBanner';
 import { SyncButton } from '@/components/sync/SyncButton';

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+
 import { GroupHeader } from '@/components/groups/GroupHeader';
 import { Screen } from '@/components/ui/Screen';
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { ImportReportBanner } from '@/components/import/ImportReportBanner';
 import { PlayerList } from '@/components/players/PlayerList';
 import { PlayerSheet } from '@/components/players/PlayerSheet';

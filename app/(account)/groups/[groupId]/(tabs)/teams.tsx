@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+
 import { TeamBoard } from '@/components/board/TeamBoard';
 import { UnassignedDropZone } from '@/components/board/UnassignedDropZone';
 import type { DropZoneState } from '@/components/board/useChipDrag';
 import { LatecomersBanner } from '@/components/teams/LatecomersBanner';
 import { PlayerTeamList } from '@/components/teams/PlayerTeamList';
 import { TeamBadges } from '@/components/teams/TeamBadges';
-import { TeamViewSwitcher } from '@/components/teams/TeamViewSwitcher';
 import { TeamsActionBar } from '@/components/teams/TeamsActionBar';
+import { TeamViewSwitcher } from '@/components/teams/TeamViewSwitcher';
 import { usePlayerMenu } from '@/components/teams/usePlayerMenu';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';

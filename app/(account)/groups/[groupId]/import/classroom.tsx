@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+
 import { ClassroomFailure } from '@/components/import/ClassroomFailure';
 import { CourseList } from '@/components/import/CourseList';
 import { StudentList } from '@/components/import/StudentList';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { NameSelection } from '@/components/import/NameSelection';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { FileImport } from '@/components/import/FileImport';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';

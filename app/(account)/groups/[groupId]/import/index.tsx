@@ -1,17 +1,18 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { SourceCard } from '@/components/import/SourceCard';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useFilePicker } from '@/lib/hooks/useRosterFile';
 import { useServices } from '@/lib/hooks/useServices';
 import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { teamColours } from '@/lib/theme/teamColours';
-import { useFilePicker } from '@/lib/hooks/useRosterFile';
 
 export default function ImportScreen(): ReactElement {
   const groupId = useGroupContent().group.id;

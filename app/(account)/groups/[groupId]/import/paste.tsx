@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import attempt from 'lodash/attempt';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { ImportActionBar } from '@/components/import/ImportActionBar';
 import { PreviewRow } from '@/components/import/PreviewRow';
 import { CardSegment } from '@/components/ui/CardSegment';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { RuleKindSwitcher } from '@/components/rules/RuleKindSwitcher';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';

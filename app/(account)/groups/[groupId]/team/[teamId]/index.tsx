@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { HistoryRow } from '@/components/teams/HistoryRow';
 import { TeamHeader } from '@/components/teams/TeamHeader';
 import { TeamMembers } from '@/components/teams/TeamMembers';

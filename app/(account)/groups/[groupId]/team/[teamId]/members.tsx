@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { TeamRoute } from '@/components/teams/TeamRoute';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
