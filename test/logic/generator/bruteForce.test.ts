@@ -1,6 +1,6 @@
 import './seedRandom';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 
 import { assignLatecomers } from '@/lib/generator/assignLatecomers';
