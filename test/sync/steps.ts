@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { NetworkFault } from './device';
 import { GROUP_EDIT_KINDS, type Edit } from './edits';

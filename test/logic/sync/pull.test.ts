@@ -3,8 +3,8 @@ import { createGroup, getGroup, renameGroup } from '@/lib/db/groups';
 import { addPoints } from '@/lib/db/pointEntries';
 import { selectRowsById } from '@/lib/db/rows';
 
-import { listOutbox, seedGroup } from '../db/builders';
 import { buildPage, buildServerGroup, buildServerPointEntry, createTestEngine } from './builders';
+import { listOutbox, seedGroup } from '../db/builders';
 
 it('reports the progress of the first pull', async () => {
   const { api, engine, statuses } = await createTestEngine();

@@ -3,8 +3,8 @@ import type { Change, RejectedChange } from '@/lib/api/types';
 import { createGroup, listGroups, renameGroup } from '@/lib/db/groups';
 import { setPlayersActive } from '@/lib/db/players';
 
-import { listOutbox, seedGroup } from '../db/builders';
 import { buildPage, buildServerGroup, createTestEngine } from './builders';
+import { listOutbox, seedGroup } from '../db/builders';
 
 function rejectAllChanges(code: RejectedChange['code'], row: RejectedChange['row']) {
   return async (changes: Change[]) => ({
