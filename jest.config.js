@@ -2,8 +2,8 @@ const esmPackages = '@shopify/flash-list|@exodus/bytes|uuid';
 const presets = [require.resolve('expo/internal/babel-preset')];
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
-function createTransform(platform) {
-  return { '\\.[jt]sx?$': ['babel-jest', { presets, caller: { name: 'metro', bundler: 'metro', platform } }] };
+function createTransform(callerOptions) {
+  return { '\\.[jt]sx?$': ['babel-jest', { presets, caller: { name: 'metro', bundler: 'metro', ...callerOptions } }] };
 }
 
 function createNodeProject(directoryName) {
@@ -12,7 +12,7 @@ function createNodeProject(directoryName) {
     roots: [`<rootDir>/test/${directoryName}`],
     testEnvironment: 'node',
     moduleNameMapper,
-    transform: createTransform('ios'),
+    transform: createTransform({ platform: 'ios' }),
     transformIgnorePatterns: [`/node_modules/(?!(${esmPackages}))`],
   };
 }
@@ -24,7 +24,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens', '<rootDir>/test/adapters'],
     moduleNameMapper,
-    transform: createTransform(platform),
+    // The phone bundles are built with the React Compiler, whose memoization changes when components render.
+    transform: createTransform({ platform, supportsReactCompiler: true }),
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${esmPackages}|`)),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.ts'],
