@@ -38,6 +38,7 @@ const sharing: SharingService = {
 export const browserServices: Partial<Services> = {
   secureStorage,
   pickFile,
+  deleteCachedFiles: () => undefined,
   sharing,
   contacts: browserContacts,
   googleAuthorization: createFakeGoogleAuthorization(() => localStorage.getItem('dev.googleAccount')),

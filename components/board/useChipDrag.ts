@@ -64,6 +64,12 @@ export function useChipDrag({ layout: { frames, contentHeight }, dropZoneState, 
     return y < 0 || y > viewport.get().height ? -1 : findFrameIndex(frames, x, y + offset);
   }
 
+  /** The drop zone covers the action bar, which lies below the list or, in landscape, to its right. */
+  function isOverDropZone({ x, y }: Point): boolean {
+    'worklet';
+    return y > viewport.get().height || x > viewport.get().width;
+  }
+
   const targetFrameIndex = useDerivedValue(() =>
     drag.get() ? findTargetIndex(pointer.get(), scrollOffset.get()) : -1,
   );
@@ -110,14 +116,12 @@ export function useChipDrag({ layout: { frames, contentHeight }, dropZoneState, 
       if (!grabOffset) return;
       pointer.set({ x, y, hasMoved: pointer.get().hasMoved || Math.abs(translationY) > AUTO_SCROLL_MIN_DISTANCE });
       chipPosition.set({ x: x - grabOffset.x, y: y - grabOffset.y });
-      // The drop zone covers the action bar, which lies below the list or, in landscape, to its right.
-      dropZoneState.set(y > viewport.get().height || x > viewport.get().width ? 'targeted' : 'visible');
+      dropZoneState.set(isOverDropZone({ x, y }) ? 'targeted' : 'visible');
     })
     .onEnd((event, isCompleted) => {
       const chip = drag.get()?.chip;
       if (!chip) return;
-      const teamId =
-        dropZoneState.get() === 'targeted' ? null : frames[findTargetIndex(event, scrollOffset.get())]?.teamId;
+      const teamId = isOverDropZone(event) ? null : frames[findTargetIndex(event, scrollOffset.get())]?.teamId;
       drag.set(null);
       dropZoneState.set('hidden');
       if (isCompleted && teamId !== undefined && teamId !== chip.teamId) {

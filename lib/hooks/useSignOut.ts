@@ -15,10 +15,11 @@ type SignOutActions = {
 
 export function useSignOut(): SignOutActions {
   const { api, database, syncEngine } = useAccount();
-  const { secureStorage } = useServices();
+  const { secureStorage, deleteCachedFiles } = useServices();
 
   async function eraseLocalData(): Promise<void> {
     await database.eraseDatabase();
+    deleteCachedFiles();
     updatePreferences({ generationSettingsByGroupId: {} });
   }
 

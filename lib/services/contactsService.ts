@@ -22,8 +22,12 @@ export const contactsService: ContactsService = {
     await Contact.presentAccessPicker();
   },
   async listContacts() {
-    const contacts = await Contact.getAllDetails([ContactField.FULL_NAME], { sortOrder: ContactsSortOrder.GivenName });
-    return contacts.flatMap(({ id, fullName }) => (fullName?.trim() ? [{ id, name: fullName }] : []));
+    const fields = [ContactField.FULL_NAME, ContactField.GIVEN_NAME, ContactField.FAMILY_NAME] as const;
+    const contacts = await Contact.getAllDetails(fields, { sortOrder: ContactsSortOrder.GivenName });
+    // On Android, the `fullName` of a contact without a name is its phone number or e-mail address.
+    return contacts.flatMap(({ id, fullName, givenName, familyName }) =>
+      fullName?.trim() && (givenName || familyName) ? [{ id, name: fullName }] : [],
+    );
   },
   openSystemSettings: openSettings,
 };

@@ -5,6 +5,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Storage } from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
 
+import { deleteCachedFiles } from './cachedFiles';
 import { contactsService } from './contactsService';
 import { createGoogleAuthorization } from './googleAuthorization';
 import { sharingService } from './sharingService';
@@ -34,6 +35,7 @@ export function createDeviceServices(apiUrl: string): Services {
     },
     preferenceStorage: Storage,
     pickFile,
+    deleteCachedFiles,
     contacts: contactsService,
     sharing: sharingService,
     sound: createSoundService(),

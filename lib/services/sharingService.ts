@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 import { FILE_TYPES, type FileFormat } from '@/lib/export/fileTypes';
 import { PAGE_MARGIN_POINTS } from '@/lib/export/pageStyles';
 
+import { createExportFile } from './cachedFiles';
 import type { SharingService } from './types';
 
 /** A4, in points. Only iOS reads `margins`; Android reads the page's `@page` rule. */
@@ -14,14 +15,6 @@ const PAGE_OPTIONS = {
   height: 842,
   margins: { top: PAGE_MARGIN_POINTS, right: PAGE_MARGIN_POINTS, bottom: PAGE_MARGIN_POINTS, left: PAGE_MARGIN_POINTS },
 };
-
-/** Keeps only the latest export. It cannot be deleted after sharing, because an Android recipient may read it later. */
-function createExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, fileName);
-}
 
 function shareFile(file: File, format: FileFormat): Promise<void> {
   const { mimeType, uti } = FILE_TYPES[format];

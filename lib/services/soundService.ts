@@ -1,5 +1,4 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import once from 'lodash/once';
 
 import type { SoundId } from '@/lib/activity/sounds';
 
@@ -22,9 +21,6 @@ const soundAssets: Record<SoundId, number> = {
 
 export function createSoundService(): SoundService {
   let currentPlayer: AudioPlayer | null = null;
-  const configureAudioMode = once(() =>
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
-  );
 
   function stopSound(): void {
     currentPlayer?.removeAllListeners('playbackStatusUpdate');
@@ -35,7 +31,7 @@ export function createSoundService(): SoundService {
   }
 
   async function playSound(soundId: SoundId, onFinish: () => void): Promise<void> {
-    await configureAudioMode();
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     stopSound();
     currentPlayer = createAudioPlayer(soundAssets[soundId], { keepAudioSessionActive: true });
     currentPlayer.addListener('playbackStatusUpdate', (status) => {

@@ -53,6 +53,8 @@ export type Services = {
   preferenceStorage: KeyValueStorage;
   /** Resolves with null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copies that picking and sharing files leave on the device. */
+  deleteCachedFiles(): void;
   contacts: ContactsService;
   sharing: SharingService;
   sound: SoundService;
