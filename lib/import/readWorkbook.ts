@@ -3,6 +3,8 @@ import { read, type ParsingOptions, type WorkBook } from 'xlsx';
 
 import { unescapeCsvText } from './csvEscaping';
 import { decodeHtmlEntities } from './decodeHtmlEntities';
+import { decompressArchive } from './decompressArchive';
+import { extractWorkbookStream } from './extractWorkbookStream';
 import { ImportError } from './ImportError';
 import { MAX_ROW_COUNT } from './limits';
 import { DELIMITERS, suggestDelimiter, type Delimiter } from './suggestDelimiter';
@@ -22,9 +24,6 @@ export interface ParsedWorkbook {
 
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const ZIP_END_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
-const ZIP_END_RECORD_BYTES = 22;
-const MAX_ZIP_COMMENT_BYTES = 65_535;
 
 // PDF, RTF, vCard, iCalendar and JSON, all of which SheetJS would read as rows of text.
 const OTHER_DOCUMENT_START = /^\s*(?:%PDF-|\{\\rtf|BEGIN:V|(?:\[\s*)?[{[]\s*")/;
@@ -41,24 +40,20 @@ const PARSING_OPTIONS: ParsingOptions = {
   cellHTML: false,
 };
 
-function hasSignature(bytes: Uint8Array, signature: number[], offset = 0): boolean {
-  return signature.every((byte, index) => bytes[offset + index] === byte);
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
 }
 
-function hasZipEndRecord(bytes: Uint8Array): boolean {
-  const lastOffset = bytes.length - ZIP_END_RECORD_BYTES;
-  for (let offset = lastOffset; offset >= Math.max(0, lastOffset - MAX_ZIP_COMMENT_BYTES); offset--) {
-    if (hasSignature(bytes, ZIP_END_SIGNATURE, offset)) return true;
-  }
-  return false;
+function readBinaryWorkbook(bytes: Uint8Array): ParsedWorkbook {
+  return {
+    workbook: read(bytes, { ...PARSING_OPTIONS, type: 'array' }),
+    delimiter: null,
+    unescapeCell: (cell) => cell,
+  };
 }
 
-function parseWorkbook(data: Uint8Array | string): WorkBook {
-  try {
-    return read(data, { ...PARSING_OPTIONS, type: typeof data === 'string' ? 'string' : 'array' });
-  } catch (cause) {
-    throw new ImportError('unreadable', 'SheetJS could not parse the file', { cause });
-  }
+function parseText(text: string): WorkBook {
+  return read(text, { ...PARSING_OPTIONS, type: 'string' });
 }
 
 /** An unclosed quoted cell would silently absorb the rows below it. */
@@ -77,7 +72,7 @@ function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }:
     throw new ImportError('unknownEncoding', `decoding with encoding ${encoding} produced replacement characters`);
   }
   if (MARKUP_START.test(text)) {
-    return { workbook: parseWorkbook(text.trimStart()), delimiter: null, unescapeCell: decodeHtmlEntities };
+    return { workbook: parseText(text.trimStart()), delimiter: null, unescapeCell: decodeHtmlEntities };
   }
 
   const declaredDelimiter = DELIMITER_DECLARATION.exec(text)?.[1];
@@ -87,17 +82,17 @@ function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }:
   if (hasUnclosedQuote(body, delimiter)) throw new ImportError('unreadable', 'text has an unclosed quoted cell');
 
   // Unlike the FS option, a declaration also stops SheetJS from taking a first cell of "ID" or "TABLE" for a signature.
-  return { workbook: parseWorkbook(`sep=${delimiter}\n${body}`), delimiter, unescapeCell: unescapeCsvText };
+  return { workbook: parseText(`sep=${delimiter}\n${body}`), delimiter, unescapeCell: unescapeCsvText };
 }
 
 /** Parses `bytes` by their content, since school systems often give HTML or text the extension .xls. */
 export function readWorkbook(bytes: Uint8Array, options: TextOptions): ParsedWorkbook {
-  const isZip = hasSignature(bytes, ZIP_SIGNATURE);
-  if (!isZip && !hasSignature(bytes, XLS_SIGNATURE)) return readTextWorkbook(bytes, options);
-
-  // SheetJS can loop forever on a truncated archive.
-  if (isZip && !hasZipEndRecord(bytes)) {
-    throw new ImportError('unreadable', 'ZIP archive has no end of central directory record');
+  try {
+    if (hasSignature(bytes, ZIP_SIGNATURE)) return readBinaryWorkbook(decompressArchive(bytes));
+    if (hasSignature(bytes, XLS_SIGNATURE)) return readBinaryWorkbook(extractWorkbookStream(bytes));
+    return readTextWorkbook(bytes, options);
+  } catch (cause) {
+    if (cause instanceof ImportError) throw cause;
+    throw new ImportError('unreadable', 'bytes could not be parsed as a workbook', { cause });
   }
-  return { workbook: parseWorkbook(bytes), delimiter: null, unescapeCell: (cell) => cell };
 }

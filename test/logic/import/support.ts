@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { utils, write } from 'xlsx';
 
 import { parsePlayerRows } from '@/lib/import/parsePlayerRows';
@@ -20,7 +21,7 @@ export function buildWorkbook(rowsBySheetName, { bookType = 'xlsx', hiddenSheetN
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), sheetName);
   }
   for (const sheetName of hiddenSheetNames) utils.book_set_sheet_visibility(workbook, sheetName, 1);
-  return new Uint8Array(write(workbook, { type: 'array', bookType }));
+  return new Uint8Array(write(workbook, { type: 'array', bookType, compression: true }));
 }
 
 export function importFile(bytes, options) {
