@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import { MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 
 export function isFilled(cell: string): boolean {
@@ -30,7 +32,7 @@ export function parseGender(cell: string): 'female' | 'male' | null {
 /** Rounds and clamps a number to a strength. Returns null for a blank or non-numeric cell. */
 export function parseStrength(cell: string): number | null {
   const value = parseNumber(cell);
-  return value === null ? null : Math.min(MAX_STRENGTH, Math.max(MIN_STRENGTH, Math.round(value)));
+  return value === null ? null : clamp(Math.round(value), MIN_STRENGTH, MAX_STRENGTH);
 }
 
 export function joinCells(row: string[], columnIndexes: number[]): string {

@@ -14,9 +14,9 @@ function buildPattern(...alternatives: string[]): RegExp {
 
 // These patterns match one lower-case word without accents. Their lines are English, Spanish, French and German.
 const PERSON_WORD = buildPattern(
-  '(student|pupil|player|participant|member|learner|athlete|attendee|guest|camper|employee|kid)s?|child|children|person',
+  '(student|pupil|player|participant|member|learner|athlete|attendee|guest|camper|employee|kid)s?|child(ren)?|person|stu',
   '(alumn[oa]|estudiante|participante|miembro|integrante|invitad[oa]|nin[oa]|persona)s?|jugador(a|as|es)?|alumnado',
-  '(eleve|etudiante?|joueur|joueuse|membre|enfant|apprenante?|adherente?|invitee?|personne)s?',
+  '(eleve|etudiante?|joueur|joueuse|membre|enfant|apprenante?|adherente?|licenciee?|invitee?|personne)s?',
   '(schuler|schueler|spieler|teilnehmer)(s|in|innen)?|teilnehmende|mitglied(er)?|kind(er|es)?',
 );
 const FILLER_WORD = buildPattern(
@@ -32,20 +32,30 @@ const STRENGTH_WORD = buildPattern(
   'force|niveau|competence|habilete',
   '(spiel)?(starke|staerke|niveau)|leistung(sniveau|sstufe|sstarke)?|konnen|fahigkeit',
 );
-// "Grade level" and "Nivel educativo" are school years, not strengths.
-const SCHOOL_YEAR_WORD = buildPattern('grade|year|class', 'curso|grado|educativo', 'classe|scolaire', 'klasse');
+// "Grade level" and "Nivel educativo" are school years, and "Skills quiz" is a mark.
+const NON_STRENGTH_WORD = buildPattern(
+  'grade|year|class|quiz|assignment',
+  'curso|grado|educativo',
+  'classe|scolaire',
+  'klasse',
+);
 
 // These patterns match a whole header, joined without its person and filler words.
 const NAME = 'names?|nombres?|noms?|namen';
 const FIRST_NAME =
-  '(first|given|christian)(names?)?|forenames?|fname|primernombre|nombrepila|prenoms?|vor(namen?)?|rufname';
-const LAST_NAME =
-  'last(names?)?|familynames?|surnames?|lname|(primer|1er)?apellidos?(paterno|1)?|nomfamille|(nach|familien|zu)namen?';
+  '(first|given|christian)(names?)?|forenames?|fname|primernombre|nombrepila|prenom[s1]?|vor(namen?)?|rufname';
+const LAST_NAME = [
+  'last(names?)?|familynames?|surnames?|lname',
+  '(primer|1er|1)?apellidos?(paterno|1)?|(ap)?paterno',
+  'nom(famille|naissance)',
+  // WebUntis exports the last name as "longName".
+  '(nach|familien|zu)namen?|longname',
+].join('|');
 const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['name', buildPattern(NAME)],
   ['firstName', buildPattern(FIRST_NAME)],
   ['lastName', buildPattern(LAST_NAME)],
-  ['secondLastName', buildPattern('(segundo|2o?|2do)apellido|apellido(materno|2)')],
+  ['secondLastName', buildPattern('(segundo|2o?|2do)apellido|apellido(materno|2)|(ap)?materno')],
   [
     'fullName',
     buildPattern(
@@ -57,18 +67,23 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   [
     'unused',
     buildPattern(
-      'id|no|number|email(address)?|username|phone|team|(team)?points|groups?|class|grade|age|date(birth)?|dob|notes|status',
-      'numero|correo(electronico)?|telefono|equipo|puntos(equipo)?|grupo|clase|curso|edad|fecha(nacimiento)?|estado',
-      'courriel|telephone|equipe|groupe|classe|datenaissance',
-      'nr|nummer|telefon|mannschaft|gruppe|klasse|alter|geburtsdatum',
+      'id|no|number|timestamp|email(address)?|username|phone',
+      'team|(team)?points|groups?|class|grade|age|date(birth)?|dob|notes|status',
+      'numero|marcatemporal|correo(electronico)?|telefono',
+      'equipo|puntos(equipo)?|grupo|clase|curso|edad|fecha(nacimiento)?|estado',
+      'horodateur|courriel|telephone|equipe|groupe|classe|datenaissance',
+      'nr|nummer|zeitstempel|telefon|mannschaft|gruppe|klasse|alter|geburtsdatum',
     ),
   ],
 ];
 
+/** Within a form's question, such as "Please type your full name below". */
+const FULL_NAME_PHRASE = /\byour (full|first (and|&) last) name/i;
+
 /** Splits "givenName", "GIVEN_NAME" and "Given name (required)" into the same words. */
 function splitWords(header: string): string[] {
   const spacedHeader = deburr(header)
-    .replace(/\([^)]*\)|[ºª]/g, '')
+    .replace(/\(.*?\)|\[.*?\]|[ºª]/gs, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return spacedHeader.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 }
@@ -86,9 +101,15 @@ export function classifyHeader(header: string): ColumnRole | null {
   if (match) return match[0];
   // A compound such as "Spielername" or "studentname".
   if (PERSON_WORD.test(key.replace(/name$/, ''))) return 'name';
+  if (FULL_NAME_PHRASE.test(header)) return 'fullName';
   if (hasWord(GENDER_WORD)) return 'gender';
-  if (hasWord(STRENGTH_WORD)) return hasWord(SCHOOL_YEAR_WORD) ? 'unused' : 'strength';
+  if (hasWord(STRENGTH_WORD)) return hasWord(NON_STRENGTH_WORD) ? 'unused' : 'strength';
   return null;
+}
+
+/** Returns whether `header` says that it describes the player, as "Child's name" does and "Your name" does not. */
+export function hasPersonWord(header: string): boolean {
+  return splitWords(header).some((word) => PERSON_WORD.test(word));
 }
 
 export function isNameRole(role: ColumnRole | null): boolean {

@@ -6,8 +6,23 @@ import { classifyHeader, isNameRole, type ColumnRole } from './classifyHeader';
 import { SAMPLE_ROW_COUNT } from './limits';
 
 const TITLE_WORD =
-  /\b(roster|report|class|year|grade|term|(team|squad|guest|student|player) list|list of|lista(do)?|clase|curso|classe|klasse)\b|liste\b/i;
+  /\b(roster|report|class|year|grade|term|(team|squad|guest|student|player) list|list of|lista(do)?|clase|curso|classe|klasse|(\S+(en|er|s))?liste)\b/i;
+/** Includes blank rows. A longer run of single cells is a list of names. */
+const MAX_TITLE_ROW_COUNT = 4;
 const STARTS_WITH_WORD = /^\s*\p{L}{2}/u;
+
+/** Words that also occur in titles, such as "Students", "Level" and "Class", weigh less. */
+const ROLE_WEIGHTS: Record<ColumnRole, number> = {
+  fullName: 6,
+  name: 6,
+  firstName: 6,
+  lastName: 6,
+  secondLastName: 6,
+  person: 4,
+  gender: 4,
+  strength: 1,
+  unused: 1,
+};
 
 function isGenderOrNumber(cell: string): boolean {
   return parseGender(cell) !== null || parseNumber(cell) !== null;
@@ -21,13 +36,24 @@ function isTitleRow(row: string[]): boolean {
   return countFilledCells(row) === 1 && TITLE_WORD.test(row.join(''));
 }
 
-/** A name header outweighs a word such as "Students", which can also be a title. */
-function getRoleWeight(role: ColumnRole): number {
-  if (role === 'person') return 2;
-  return isNameRole(role) ? 3 : 1;
+/** Returns whether `row` is a header although only one of its cells is known, which could be the name "Guest" or "Last". */
+function isHeaderWithSingleRole(role: ColumnRole, row: string[], previousRow: string[]): boolean {
+  const startsTable = countFilledCells(previousRow) < countFilledCells(row) || isTitleRow(previousRow);
+  switch (role) {
+    case 'name':
+    case 'fullName':
+      return true;
+    case 'firstName':
+    case 'lastName':
+      return startsTable || countFilledCells(row) === 1;
+    case 'person':
+    case 'gender':
+      return startsTable && !row.some(isGenderOrNumber);
+    default:
+      return false;
+  }
 }
 
-/** Sums the weights of a row's known headers. Returns 0 when its only match may be a value, such as the name "Guest". */
 function scoreHeaderRow(rows: string[][], rowIndex: number): number {
   const row = rows[rowIndex];
   const previousRow = rows[rowIndex - 1] ?? [];
@@ -38,13 +64,8 @@ function scoreHeaderRow(rows: string[][], rowIndex: number): number {
     .map(classifyHeader)
     .filter((role) => role !== null);
 
-  if (roles.length === 1) {
-    const [role] = roles;
-    const startsTable = countFilledCells(previousRow) < countFilledCells(row) || isTitleRow(previousRow);
-    if (role === 'strength' || role === 'unused') return 0;
-    if ((role === 'person' || role === 'gender') && (!startsTable || row.some(isGenderOrNumber))) return 0;
-  }
-  return sumBy(roles, getRoleWeight);
+  if (roles.length === 1 && !isHeaderWithSingleRole(roles[0], row, previousRow)) return 0;
+  return sumBy(roles, (role) => ROLE_WEIGHTS[role]);
 }
 
 function findKnownHeader(rows: string[][]): number | undefined {
@@ -76,8 +97,15 @@ function findUnknownHeader(rows: string[][]): number | undefined {
 
 /** Finds the last of the title rows and blank rows above a table that has no header. */
 function findTitleEnd(rows: string[][]): number | undefined {
-  const firstDataRowIndex = rows.findIndex((row) => !isBlankRow(row) && !isTitleRow(row));
-  return firstDataRowIndex > 0 && rows.slice(0, firstDataRowIndex).some(isTitleRow) ? firstDataRowIndex - 1 : undefined;
+  // Single cells that a blank row separates from a table of several columns are titles, whatever their words.
+  const tableRowIndex = rows.findIndex((row) => countFilledCells(row) > 1);
+  const isSeparated = tableRowIndex > 0 && tableRowIndex <= MAX_TITLE_ROW_COUNT && isBlankRow(rows[tableRowIndex - 1]);
+  const dataRowIndex = isSeparated ? tableRowIndex : rows.findIndex((row) => !isBlankRow(row) && !isTitleRow(row));
+  return dataRowIndex > 0 && !rows.slice(0, dataRowIndex).every(isBlankRow) ? dataRowIndex - 1 : undefined;
+}
+
+export function getFirstDataRowIndex(headerRowIndex: number | null): number {
+  return headerRowIndex === null ? 0 : headerRowIndex + 1;
 }
 
 /**

@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { normalizeText } from '@/lib/text';
 
 import { joinCells } from './cellValues';
+import { getFirstDataRowIndex } from './findHeaderRowIndex';
 import { ImportError } from './ImportError';
 import { readSpreadsheet } from './readSpreadsheet';
 import { suggestColumnMapping } from './suggestColumnMapping';
@@ -17,6 +18,11 @@ export interface EncodingSample {
 interface DecodedFile {
   encoding: string;
   rows: string[][];
+}
+
+interface CellRange {
+  rowIndex: number;
+  columnIndexes: number[];
 }
 
 const COMMON_ENCODINGS = [
@@ -46,11 +52,27 @@ function readInCommonEncodings(bytes: Uint8Array): DecodedFile[] {
   });
 }
 
-function listDistinctSamples(files: DecodedFile[], rowIndex: number, columnIndexes: number[]): EncodingSample[] {
-  const samples = files.map(({ encoding, rows }) => ({
-    encoding,
-    sample: normalizeText(joinCells(rows[rowIndex] ?? [], columnIndexes)),
-  }));
+function getText(rows: string[][], { rowIndex, columnIndexes }: CellRange): string {
+  return joinCells(rows[rowIndex] ?? [], columnIndexes);
+}
+
+/** Returns the names that have a non-ASCII character or, if there are none, the other cells that have one. */
+function listAffectedRanges(rows: string[][]): CellRange[] {
+  const isAffected = (range: CellRange): boolean => NON_ASCII_CHARACTER.test(getText(rows, range));
+  const { headerRowIndex, nameColumnIndexes } = suggestColumnMapping(rows);
+  const nameRanges = rows
+    .map((_, rowIndex) => ({ rowIndex, columnIndexes: nameColumnIndexes }))
+    .slice(getFirstDataRowIndex(headerRowIndex))
+    .filter(isAffected);
+  if (nameRanges.length > 0) return nameRanges;
+
+  return rows.flatMap((row, rowIndex) =>
+    row.map((_, index) => ({ rowIndex, columnIndexes: [index] })).filter(isAffected),
+  );
+}
+
+function listDistinctSamples(files: DecodedFile[], range: CellRange): EncodingSample[] {
+  const samples = files.map(({ encoding, rows }) => ({ encoding, sample: normalizeText(getText(rows, range)) }));
   return uniqBy(samples, 'sample');
 }
 
@@ -63,17 +85,6 @@ export function listEncodingSamples(bytes: Uint8Array): EncodingSample[] {
   const files = readInCommonEncodings(bytes);
   if (files.length === 0) return [];
 
-  const { rows } = files[0];
-  const listCandidates = (columnIndexes: number[], firstRowIndex = 0): EncodingSample[][] =>
-    [...rows.keys()]
-      .filter(
-        (rowIndex) => rowIndex >= firstRowIndex && NON_ASCII_CHARACTER.test(joinCells(rows[rowIndex], columnIndexes)),
-      )
-      .map((rowIndex) => listDistinctSamples(files, rowIndex, columnIndexes));
-
-  const { headerRowIndex, nameColumnIndexes } = suggestColumnMapping(rows);
-  const nameCandidates = listCandidates(nameColumnIndexes, (headerRowIndex ?? -1) + 1);
-  const candidates =
-    nameCandidates.length > 0 ? nameCandidates : rows.at(0)?.flatMap((_, columnIndex) => listCandidates([columnIndex]));
-  return maxBy(candidates, 'length') ?? [];
+  const sampleLists = listAffectedRanges(files[0].rows).map((range) => listDistinctSamples(files, range));
+  return maxBy(sampleLists, (samples) => samples.length) ?? [];
 }

@@ -4,6 +4,7 @@ import type { Gender } from '@/lib/api/types';
 import { DEFAULT_STRENGTH } from '@/lib/limits';
 
 import { isFilled, joinCells, parseGender, parseStrength } from './cellValues';
+import { getFirstDataRowIndex } from './findHeaderRowIndex';
 import { ImportError } from './ImportError';
 import { isAnnotationRow } from './isAnnotationRow';
 import { MAX_ROW_COUNT } from './limits';
@@ -45,13 +46,15 @@ export function parsePlayerRows(
   excludedRowIndexes: ReadonlySet<number> = new Set(),
 ): ParsedPlayerRows {
   const { headerRowIndex, nameColumnIndexes } = mapping;
-  const firstRowIndex = (headerRowIndex ?? -1) + 1;
+  const firstRowIndex = getFirstDataRowIndex(headerRowIndex);
+  const titleAndHeaderRows = rows.slice(0, firstRowIndex);
   const dataRows = rows.slice(firstRowIndex, findLastIndex(rows, (row) => row.some(isFilled)) + 1);
   if (dataRows.length === 0) throw new ImportError('noPlayers', `rows has no data from index ${firstRowIndex}`);
 
   function getSourceSkipReason(rowIndex: number, name: string): SkipReason | null {
     const row = rows[rowIndex];
-    const repeatsHeader = headerRowIndex !== null && row.every((cell, index) => cell === rows[headerRowIndex][index]);
+    // A report repeats its title and header on every page.
+    const repeatsHeader = titleAndHeaderRows.some((topRow) => row.every((cell, index) => cell === topRow[index]));
     if (repeatsHeader || isAnnotationRow(row, name, nameColumnIndexes)) return 'notPlayer';
     return excludedRowIndexes.has(rowIndex) ? 'excluded' : null;
   }

@@ -4,7 +4,7 @@ import type { CellObject } from 'xlsx';
 
 import { isFilled } from './cellValues';
 import { classifyHeader, isNameRole } from './classifyHeader';
-import { findHeaderRowIndex } from './findHeaderRowIndex';
+import { findHeaderRowIndex, getFirstDataRowIndex } from './findHeaderRowIndex';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT, SAMPLE_ROW_COUNT } from './limits';
 import { readWorkbook, type ParsedWorkbook, type TextOptions } from './readWorkbook';
@@ -46,11 +46,14 @@ function readRows({ workbook, unescapeCell }: ParsedWorkbook, sheetName: string)
   );
 }
 
-/** Ranks a sheet with data under a name header above one with other content, and that above an empty one. */
+/** From 0 to 3: no data, any data, data under a name header, and names with genders or strengths. */
 function scoreSheet(rows: string[][]): number {
-  const headerRowIndex = findHeaderRowIndex(rows) ?? -1;
-  if (headerRowIndex === rows.length - 1) return 0;
-  return rows[headerRowIndex]?.map(classifyHeader).some(isNameRole) ? 2 : 1;
+  const headerRowIndex = findHeaderRowIndex(rows);
+  if (getFirstDataRowIndex(headerRowIndex) === rows.length) return 0;
+
+  const roles = headerRowIndex === null ? [] : rows[headerRowIndex].map(classifyHeader);
+  if (!roles.some(isNameRole)) return 1;
+  return roles.includes('gender') || roles.includes('strength') ? 3 : 2;
 }
 
 function suggestSheetName(parsedWorkbook: ParsedWorkbook): string {

@@ -1,11 +1,12 @@
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 
 import { MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 
-import { isAlphabetic, isFilled, parseGender, parseNumber } from './cellValues';
-import { classifyHeader, type ColumnRole } from './classifyHeader';
-import { findHeaderRowIndex } from './findHeaderRowIndex';
+import { countFilledCells, isAlphabetic, isFilled, parseGender, parseNumber } from './cellValues';
+import { classifyHeader, hasPersonWord, type ColumnRole } from './classifyHeader';
+import { findHeaderRowIndex, getFirstDataRowIndex } from './findHeaderRowIndex';
 import { SAMPLE_ROW_COUNT } from './limits';
 
 /** Every index is zero-based. */
@@ -19,6 +20,7 @@ export interface ColumnMapping {
 
 interface Column {
   index: number;
+  header: string;
   role: ColumnRole | null;
   /** The filled cells among the first data rows. */
   cells: string[];
@@ -27,16 +29,26 @@ interface Column {
 /** Names repeat, so a name column need only score this fraction of the best column's score. */
 const MIN_NAME_SCORE_RATIO = 0.7;
 
+/** In a header of two rows, a cell that is merged over both has its text in the upper one. */
+function listHeaders(rows: string[][], headerRowIndex: number): string[] {
+  const headerRow = rows[headerRowIndex] ?? [];
+  const upperRow = rows[headerRowIndex - 1] ?? [];
+  return countFilledCells(upperRow) > 1 ? headerRow.map((header, index) => header || upperRow[index]) : headerRow;
+}
+
 function listColumns(rows: string[][], headerRowIndex: number | null): Column[] {
-  const header = headerRowIndex === null ? [] : (rows[headerRowIndex] ?? []);
-  const firstRowIndex = (headerRowIndex ?? -1) + 1;
+  const headers = headerRowIndex === null ? [] : listHeaders(rows, headerRowIndex);
+  const firstRowIndex = getFirstDataRowIndex(headerRowIndex);
   const sampleRows = rows.slice(firstRowIndex, firstRowIndex + SAMPLE_ROW_COUNT);
-  const columnCount = Math.max(header.length, ...sampleRows.map((row) => row.length));
-  return Array.from({ length: columnCount }, (_, index) => ({
-    index,
-    role: classifyHeader(header[index] ?? ''),
-    cells: sampleRows.map((row) => (row[index] ?? '').trim()).filter(isFilled),
-  }));
+  const columnCount = Math.max(headers.length, ...sampleRows.map((row) => row.length));
+  return Array.from({ length: columnCount }, (_, index) => {
+    const header = headers[index] ?? '';
+    const cells = sampleRows.map((row) => (row[index] ?? '').trim()).filter(isFilled);
+    const role = classifyHeader(header);
+    // A column headed "Student" can hold student numbers.
+    const containsIds = role === 'person' && cells.every((cell) => parseNumber(cell) !== null);
+    return { index, header, role: containsIds ? 'unused' : role, cells };
+  });
 }
 
 /** Returns whether at least half of the column's cells satisfy `predicate`. */
@@ -59,24 +71,39 @@ function containsStrengths(column: Column): boolean {
   return !hasRowNumbers && strengthCount >= column.cells.length / 2;
 }
 
-function findNameColumnsByHeader(columns: Column[]): Column[] {
-  const findColumn = (role: ColumnRole): Column | undefined =>
-    maxBy(
-      columns.filter((column) => column.role === role),
-      (column) => column.cells.length,
-    );
-  const name = findColumn('name') ?? findColumn('person');
-  const firstName = findColumn('firstName');
-  const lastNames = [findColumn('lastName'), findColumn('secondLastName')].filter((column) => column !== undefined);
-  if (firstName && lastNames.length > 0) return [firstName, ...lastNames];
+function containsSingleWords(column: Column): boolean {
+  return matchesMostCells(column, (cell) => /^[^\s\d]{2,}$/.test(cell));
+}
 
-  const fullName = findColumn('fullName');
+/** Of several columns with `role`, prefers the player's to a parent's, and otherwise the fullest. */
+function findColumn(columns: Column[], role: ColumnRole): Column | undefined {
+  const candidates = columns.filter((column) => column.role === role);
+  const playerColumns = candidates.filter(({ header, cells }) => cells.length > 0 && hasPersonWord(header));
+  return maxBy(playerColumns.length > 0 ? playerColumns : candidates, ({ cells }) => cells.length);
+}
+
+/** A "Name" header that is merged over the first and last names leaves the second column without a header. */
+function listMergedColumns(name: Column, nextColumn: Column | undefined): Column[] {
+  const isMerged = nextColumn?.header === '' && findNameColumnsByContent([name, nextColumn]).length === 2;
+  return isMerged ? [name, nextColumn] : [name];
+}
+
+function findNameColumnsByHeader(columns: Column[]): Column[] {
+  const firstName = findColumn(columns, 'firstName');
+  const lastNames = compact([findColumn(columns, 'lastName'), findColumn(columns, 'secondLastName')]);
+  if (firstName && firstName.cells.length > 0 && lastNames.length > 0) return [firstName, ...lastNames];
+
+  const fullName = findColumn(columns, 'fullName');
   if (fullName) return [fullName];
-  if (!name) return firstName ? [firstName] : lastNames;
+
+  const name = findColumn(columns, 'name') ?? findColumn(columns, 'person');
+  if (!name) return compact([firstName, ...lastNames]);
 
   const namePart = firstName ?? lastNames.at(0);
+  if (!namePart) return listMergedColumns(name, columns.at(name.index + 1));
+
   const isInFullName = (part: string): boolean => name.cells.some((cell) => cell.includes(' ') && cell.includes(part));
-  if (!namePart || matchesMostCells(namePart, isInFullName)) return [name];
+  if (matchesMostCells(namePart, isInFullName)) return [name];
   return firstName ? [firstName, name] : [name, ...lastNames];
 }
 
@@ -95,8 +122,6 @@ function findNameColumnsByContent(columns: Column[]): Column[] {
   const [first, second] = candidates.filter((column) => scoreNameColumn(column) >= minScore);
   if (!first) return [];
 
-  const containsSingleWords = (column: Column): boolean =>
-    matchesMostCells(column, (cell) => /^[^\s\d]{2,}$/.test(cell));
   const isSplitName = second?.index === first.index + 1 && [first, second].every(containsSingleWords);
   return isSplitName ? [first, second] : [first];
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 import { read } from 'xlsx';
 
@@ -6,8 +6,8 @@ import { buildSpreadsheet } from '@/lib/export/buildSpreadsheet';
 import { readSpreadsheet } from '@/lib/import/readSpreadsheet';
 import { normalizeText } from '@/lib/text';
 
-import { importFile } from '../import/support';
 import { buildPlayer, buildSheet, buildTeam, englishLabels, spanishLabels } from './support';
+import { importFile } from '../import/support';
 
 const evaluatedNames = ['=1+1', '+1', '-1', '@x', '007', '1-2'];
 const markupNames = [

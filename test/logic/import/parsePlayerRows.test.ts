@@ -45,12 +45,41 @@ it.each([
   'Moyenne,,3',
   'Erstellt am 09.01.2027',
   'Name,Gender,Strength',
+  'Females,12',
+  'Nº de alumnos,24',
+  'Anzahl der Schüler,24',
+  'Firma del profesor',
+  'Year 8',
+  'Gruppe B',
+  ':---,---,---',
+  'Printed 09/01/2027,Oakfield School',
 ])('skips the row %j as not a player', (line) => {
   expect(parseLines(['Ann,F,1', line]).skippedRows).toMatchObject([{ reason: 'notPlayer' }]);
 });
 
-it.each(['Page Turner', 'Date Masamune', 'Count Basie', 'Player 12', 'Total,F,3'])('adds the row %j', (line) => {
+it.each([
+  'Page Turner',
+  'Date Masamune',
+  'Count Basie',
+  'Player 12',
+  'Ana Males',
+  'Grade Okoro',
+  'Firma Sari',
+  'Total,F,3',
+])('adds the row %j', (line) => {
   expect(parseLines([line]).players).toHaveLength(1);
+});
+
+it('skips a total whose label is in the last-name column', () => {
+  const { skippedRows } = importFile(encodeText('Nom;Prénom\nRuiz;Ana\nFilles;1'));
+
+  expect(skippedRows).toMatchObject([{ rowNumber: 3, reason: 'notPlayer' }]);
+});
+
+it('skips a title that repeats on the next page', () => {
+  const { players } = importFile(encodeText('Oakfield School\nName,Sex\nAna,F\nOakfield School\nName,Sex\nTom,M'));
+
+  expect(players).toMatchObject([{ name: 'Ana' }, { name: 'Tom' }]);
 });
 
 it('does not count a footer towards the row limit', () => {

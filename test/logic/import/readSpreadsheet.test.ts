@@ -28,6 +28,7 @@ describe('delimited text', () => {
     ['commas in its titles', 'Year 7, PE\nAutumn, 2027\nName;Level\nAna;4', ['Ana', '4']],
     ['semicolons in its values', 'Name,Days\nTom,Mon;Tue\nAna,Mon;Fri', ['Ana', 'Mon;Fri']],
     ['one column of unquoted Last, First names', 'Name\nBerg, Zoë\nRuiz, Ana', ['Ruiz, Ana']],
+    ['a space before its quoted cells', '"Sex", "Name"\n"F", "Ana"', ['F', 'Ana']],
     ['a formula that protects text', 'Name\n="007"', ['007']],
     ['a first cell that resembles markup', '<b>Ann</b>,F\nTom,M', ['Tom', 'M']],
   ])('reads a file with %s', (_title, text, expectedLastRow) => {
@@ -59,6 +60,12 @@ describe('workbooks', () => {
       sheetName: 'Roster',
       delimiter: null,
     });
+  });
+
+  it('prefers a roster with genders to a cover sheet with the label Name', () => {
+    const bytes = buildWorkbook({ Cover: [['Name', 'Spring cup'], ['Main hall']], Roster: roster });
+
+    expect(readSpreadsheet(bytes).sheetName).toBe('Roster');
   });
 
   it('prefers a visible sheet', () => {

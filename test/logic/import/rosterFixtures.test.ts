@@ -1,5 +1,5 @@
-import expectedResults from '../../fixtures/rosters/expected.json';
 import { importFile, matchImportError, readFixture } from './support';
+import expectedResults from '../../fixtures/rosters/expected.json';
 
 const fixtures = Object.entries(expectedResults);
 

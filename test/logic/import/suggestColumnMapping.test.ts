@@ -30,6 +30,7 @@ describe('headers', () => {
     'Spielername,Geschl.,Leistung',
     'Nimi,Sukupuoli,Taso',
     'Who,Gender,Skill',
+    'Please type your first and last name below,Gender,Skill',
   ])('maps %s', (header) => {
     expect(importPlayers(`${header}\nAna Ruiz,F,4\nTom Berg,M,2`)).toEqual(expectedPlayers);
   });
@@ -41,8 +42,35 @@ describe('headers', () => {
     'Nivel,Apellido(s),Sexo,Nombre',
     'Niveau,Nom de famille,Sexe,Prénom',
     'Stärke,Name,Geschlecht,Vorname',
+    'Level,Stu Last Name,Stu Gender,Stu First Name',
+    'Level,Last Name [Required],Gender,First Name [Required]',
+    'Nivel,Ap. Paterno,Sexo,Nombre(s)',
+    'Nivel,1º Apellido,Sexo,Nombre',
+    'Niveau,Nom de naissance,Sexe,Prénom 1',
+    'Niveau,Nom du licencié,Sexe,Prénom du licencié',
+    'level,longName,gender,foreName',
   ])('joins the first and last names of %s', (header) => {
     expect(importPlayers(`${header}\n4,Ruiz,F,Ana\n2,Berg,M,Tom`)).toEqual(expectedPlayers);
+  });
+
+  it.each(['Name,,Gender,Level', 'Name,,Gender,Level\nFirst,Last,,'])('maps the merged header %j', (header) => {
+    expect(importPlayers(`${header}\nAna,Ruiz,F,4\nTom,Berg,M,2`)).toEqual(expectedPlayers);
+  });
+
+  it('does not join a column of repeated words without a header', () => {
+    expect(importNames('Name,\nAna,Red\nTom,Red')).toEqual(['Ana', 'Tom']);
+  });
+
+  it('prefers a filled name column to empty first and last names', () => {
+    expect(importNames('Name,First name,Last name\nAna Ruiz,,')).toEqual(['Ana Ruiz']);
+  });
+
+  it('does not take student numbers for names', () => {
+    expect(importNames('Student,Known as,Sex\n1001,Ana Ruiz,F')).toEqual(['Ana Ruiz']);
+  });
+
+  it("prefers the child's name to that of the parent who filled in a form", () => {
+    expect(importNames("Your name,Child's name\nEva Holm,Ana Ruiz")).toEqual(['Ana Ruiz']);
   });
 
   it('joins both Spanish surnames', () => {
@@ -57,7 +85,7 @@ describe('headers', () => {
     expect(importNames(`${header},Student\nOther,Ana Ruiz`)).toEqual(['Ana Ruiz']);
   });
 
-  it.each(['Year level', 'Absences'])('does not take %s for strength', (header) => {
+  it.each(['Year level', 'Absences', 'Skills quiz'])('does not take %s for strength', (header) => {
     expect(importPlayers(`Name,${header}\nAna Ruiz,5`)[0].strength).toBe(3);
   });
 
@@ -87,6 +115,10 @@ describe('header row', () => {
     expect(importNames(`${top}\nAna Ruiz\nTom Berg`)).toEqual(['Ana Ruiz', 'Tom Berg']);
   });
 
+  it("is found below the teacher's name and class", () => {
+    expect(importNames('Name,Ms Cole,Class,7B\n\nPupil,Sex\nAna Ruiz,F')).toEqual(['Ana Ruiz']);
+  });
+
   it('can be chosen by the organiser', () => {
     const rows = [
       ['Name', 'Gender'],
@@ -112,6 +144,7 @@ describe('without a header', () => {
     ['row numbers', '1,Ana Ruiz,F,4\n2,Tom Berg,M,2'],
     ['the name last', '4,F,ana@example.org,Ana Ruiz\n2,M,tom@example.org,Tom Berg'],
     ['a title', 'Year 7 PE\n\nAna Ruiz,F,4\nTom Berg,M,2'],
+    ['a title in unknown words', 'Oakfield School\nSpring 2027\n\nAna Ruiz,F,4\nTom Berg,M,2'],
     ['full-width digits', 'Ana Ruiz,F,４\nTom Berg,M,２'],
     ['split names', 'Ana,Ruiz,F,4\nTom,Berg,M,2'],
     ['a role column', 'student,Ana Ruiz,F,4\nstudent,Tom Berg,M,2'],
@@ -119,12 +152,22 @@ describe('without a header', () => {
     expect(importPlayers(text)).toEqual(expectedPlayers);
   });
 
-  it.each([[['Ana', 'Tom', 'Guest', 'Eva']], [['Anna Starke', 'Tom Berg']], [['Player 1', 'Player 2']]])(
-    'keeps every name of %j',
-    (names) => {
-      expect(importNames(names.join('\n'))).toEqual(names);
-    },
-  );
+  it.each([
+    [['Ana', 'Tom', 'Guest', 'Eva']],
+    [['Anna Starke', 'Tom Berg']],
+    [['Calliste', 'Tom']],
+    [['Player 1', 'Player 2']],
+  ])('keeps every name of %j', (names) => {
+    expect(importNames(names.join('\n'))).toEqual(names);
+  });
+
+  it('does not take the surname Last for a header', () => {
+    expect(importNames('Ana,Ruiz\nTom,Last\nEva,Holm')).toEqual(['Ana Ruiz', 'Tom Last', 'Eva Holm']);
+  });
+
+  it('keeps a first row that has only a name', () => {
+    expect(importNames('Ana Ruiz,,\nTom Berg,M,2')).toEqual(['Ana Ruiz', 'Tom Berg']);
+  });
 
   it('keeps a first row whose values are not recognized', () => {
     expect(importNames('Ana Ruiz,w,n/a\nTom Berg,m,2\nEva Holm,w,3')).toEqual(['Ana Ruiz', 'Tom Berg', 'Eva Holm']);
