@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 import { contactsService } from '@/lib/services/contactsService';
 
 jest.mock('expo-contacts', () => ({
-  ContactField: { FULL_NAME: 'fullName' },
+  ContactField: { FULL_NAME: 'fullName', GIVEN_NAME: 'givenName', FAMILY_NAME: 'familyName' },
   ContactsSortOrder: { GivenName: 'givenName' },
   Contact: { getAllDetails: jest.fn(async () => []), presentAccessPicker: jest.fn() },
   getPermissionsAsync: jest.fn(),
@@ -35,13 +35,15 @@ it('checks access without a prompt', async () => {
 it('requests only the names, sorted', async () => {
   await contactsService.listContacts();
 
-  expect(Contact.getAllDetails).toHaveBeenCalledWith(['fullName'], { sortOrder: 'givenName' });
+  expect(Contact.getAllDetails).toHaveBeenCalledWith(['fullName', 'givenName', 'familyName'], {
+    sortOrder: 'givenName',
+  });
 });
 
-it('omits contacts without a name', async () => {
+it('omits contacts without a name, whose fullName on Android is a phone number', async () => {
   jest.mocked(Contact.getAllDetails).mockResolvedValue([
-    { id: '1', fullName: 'Olga' },
-    { id: '2', fullName: ' ' },
+    { id: '1', fullName: 'Olga', givenName: 'Olga' },
+    { id: '2', fullName: '+44 20 7946 0000' },
     { id: '3', fullName: null },
   ]);
 

@@ -72,6 +72,14 @@ describe('pickFile', () => {
   });
 });
 
+it.each(['DocumentPicker', 'exports'])('deletes the cached files in %s', (directoryName) => {
+  const file = new File(Paths.cache, directoryName, 'roster.csv');
+  file.create({ intermediates: true });
+  createServices().deleteCachedFiles();
+
+  expect(file.exists).toBe(false);
+});
+
 describe('googleAuthorization', () => {
   function setClientIds(iosClientId: string, androidClientId: string) {
     process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = iosClientId;

@@ -65,6 +65,21 @@ describe('file import', () => {
     expect(screen.getByRole('checkbox')).toHaveAccessibleName('Fay');
   });
 
+  it('reads the file again with the separator that the organiser chooses', async () => {
+    await pickFile(Buffer.from('Eve;Adams\nFay;Brown'));
+    await pressControls('Separator', 'Comma');
+
+    expect(getControl('Fay;Brown')).toBeOnTheScreen();
+  });
+
+  it('says when the chosen sheet has no names', async () => {
+    await pickFile(readFixture('first_sheet_empty.xlsx'));
+    await pressControls('Sheet', 'Sheet1');
+
+    expect(screen.getByText(/There are no names/)).toBeOnTheScreen();
+    expect(getControl('Sheet')).toBeOnTheScreen();
+  });
+
   it('counts the values that it does not recognize', async () => {
     await pickFile(Buffer.from('Name,Gender,Strength\nEve,q,high\nFay,f,2'));
 
@@ -162,7 +177,10 @@ describe('contacts import', () => {
   });
 
   it('asks once when the prompt sends the app to the background, as on Android', async () => {
-    services.contacts.requestAccess.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 5000, 'denied')));
+    services.contacts.requestAccess.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 5000, 'denied')),
+    );
+    services.contacts.getAccess.mockResolvedValue('denied');
     await launchWithGroup('import/contacts');
     await setAppState('background');
     await setAppState('active');

@@ -70,6 +70,13 @@ describe('sign-out', () => {
     expect(await listGroups(database)).toEqual([]);
   });
 
+  it('deletes the cached rosters and exports', async () => {
+    await launchSignedIn('/settings');
+    await pressControls('Sign out');
+
+    expect(services.deleteCachedFiles).toHaveBeenCalled();
+  });
+
   it('pushes a pending change first', async () => {
     await launchWithPendingChange();
     backend.isReachable = true;

@@ -32,6 +32,7 @@ export function createFakeServices() {
     secureStorage: createMemoryStorage(),
     preferenceStorage: createMemoryStorage(),
     pickFile: jest.fn(async (): ReturnType<Services['pickFile']> => null),
+    deleteCachedFiles: jest.fn(),
     contacts: {
       requestAccess: jest.fn(async (): Promise<ContactsAccess> => 'granted'),
       getAccess: jest.fn(async (): Promise<ContactsAccess> => 'granted'),

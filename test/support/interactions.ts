@@ -24,7 +24,8 @@ export function getControl(name: Name) {
 /** FlashList positions its cells absolutely, so after a reorder their order in the tree is not the one on screen. */
 function getTopOffset(element: ReactTestInstance | null): number {
   if (!element) return 0;
-  return StyleSheet.flatten(element.props.style)?.top ?? getTopOffset(element.parent);
+  const hostStyle = typeof element.type === 'string' ? StyleSheet.flatten(element.props.style) : undefined;
+  return (hostStyle?.top ?? 0) + getTopOffset(element.parent);
 }
 
 /** Lists the accessible labels that match `pattern`, in reading order. */
