@@ -20,7 +20,9 @@ async function downloadFile(fileName: string, content: BlobPart): Promise<void> 
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content]));
   link.download = fileName;
+  document.body.append(link);
   link.click();
+  setTimeout(() => link.remove());
 }
 
 /** A download stands in for the share sheet. A page cannot render a PDF, so it downloads the PDF's HTML source. */

@@ -31,7 +31,9 @@ const MIN_CARD_HEIGHT = 124;
 const MAX_CARD_WIDTH = 860;
 /** A name's appearance by its distance from the centre, in reel positions. */
 const DISTANCES = [0, 1, 2, 3];
-const SCALES = [1, 0.6, 0.48, 0.4];
+/** In card heights. */
+const OFFSETS = [0, 0.72, 1, 1.24];
+const SCALES = [1, 0.68, 0.56, 0.46];
 const OPACITIES = [1, 0.7, 0.5, 0];
 
 type Props = { candidates: Candidate[]; spin: Spin | null; isSpinning: boolean };
@@ -62,7 +64,14 @@ export function PickerReel({ candidates, spin, isSpinning }: Props): ReactElemen
       <View style={[styles.window, cardSize]} />
       {hasSeveralNames &&
         reel.map(({ name }, index) => (
-          <ReelName key={index} name={name} index={index} position={position} cardHeight={cardSize.height} />
+          <ReelName
+            key={index}
+            name={name}
+            index={index}
+            position={position}
+            cardHeight={cardSize.height}
+            reelHeight={height}
+          />
         ))}
       {!spin && (
         <View style={[styles.window, cardSize]}>
@@ -77,24 +86,35 @@ export function PickerReel({ candidates, spin, isSpinning }: Props): ReactElemen
   );
 }
 
-type ReelNameProps = { name: string; index: number; position: SharedValue<number>; cardHeight: number };
+type ReelNameProps = {
+  name: string;
+  index: number;
+  position: SharedValue<number>;
+  cardHeight: number;
+  reelHeight: number;
+};
 
-function ReelName({ name, index, position, cardHeight }: ReelNameProps): ReactElement {
+function ReelName({ name, index, position, cardHeight, reelHeight }: ReelNameProps): ReactElement {
   const styles = useStyles();
+  const fontSize = cardHeight * 0.29;
+  const offsets = OFFSETS.map((offset) => offset * cardHeight);
+  // A name that the edge of the reel would cut is hidden instead.
+  const opacities = OPACITIES.map((opacity, distance) =>
+    offsets[distance] + fontSize / 4 > reelHeight / 2 ? 0 : opacity,
+  );
   const animatedStyle = useAnimatedStyle(() => {
     const offset = index - position.get();
     const distance = Math.abs(offset);
-    const cardEdge = cardHeight / 2;
-    const translateY =
-      Math.sign(offset) * interpolate(distance, DISTANCES, [0, cardEdge + 34, cardEdge + 80, cardEdge + 116], 'clamp');
+
+    const translateY = Math.sign(offset) * interpolate(distance, DISTANCES, offsets, 'clamp');
     return {
-      opacity: interpolate(distance, DISTANCES, OPACITIES, 'clamp'),
+      opacity: interpolate(distance, DISTANCES, opacities, 'clamp'),
       transform: [{ translateY }, { scale: interpolate(distance, DISTANCES, SCALES, 'clamp') }],
     };
   });
   return (
     <Animated.View aria-hidden style={[styles.name, animatedStyle]}>
-      <Text variant="display" isCentered numberOfLines={1}>
+      <Text variant="display" isCentered numberOfLines={1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
         {name}
       </Text>
     </Animated.View>

@@ -36,7 +36,14 @@ export function PickerResult({
         maxFontSize={height * 0.45}
       />
       {caption !== undefined && (
-        <Text variant="bodyStrong" color="onFill" isCentered numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="bodyStrong"
+          color="onFill"
+          isCentered
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={{ fontSize: height / 9, lineHeight: height / 6 }}
+        >
           {caption}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -60,13 +60,7 @@ export function TimerPresets(): ReactElement {
   const { options, selectedOption } = usePresetOptions();
   return (
     <Row>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={translate('timer.presets')}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.options}
-      >
+      <Row role="radiogroup" aria-label={translate('timer.presets')} wraps style={styles.options}>
         {options.map((option) => (
           <Chip
             key={option.id ?? option.seconds}
@@ -77,7 +71,7 @@ export function TimerPresets(): ReactElement {
             style={styles.option}
           />
         ))}
-      </ScrollView>
+      </Row>
       <IconButton
         isFilled
         icon="add"
@@ -104,6 +98,6 @@ export function DeletePresetButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  options: { flexGrow: 1, gap: spacing.xs },
-  option: { flexGrow: 1, justifyContent: 'center' },
+  options: { flex: 1 },
+  option: { flexGrow: 1, justifyContent: 'center', minWidth: spacing.xxl, paddingHorizontal: spacing.xxs },
 });

@@ -17,6 +17,8 @@ import { PreviewSummary } from './PreviewSummary';
 import { PreviewTeamCard } from './PreviewTeamCard';
 
 const SETTINGS_PANE_WIDTH = 380;
+/** Measured against the whole screen, of which the settings pane takes a part. */
+const MIN_WIDTH_PER_PREVIEW_COLUMN = 480;
 
 type Props = {
   preview: TeamPreview | null;
@@ -43,6 +45,7 @@ export function GenerateContent({ preview, isComputing, teamNameStyle, children 
       <Fill>
         <GridList
           items={teams}
+          minColumnWidth={hasTwoPanes ? MIN_WIDTH_PER_PREVIEW_COLUMN : undefined}
           header={
             <>
               {!hasTwoPanes && settings}
@@ -51,7 +54,9 @@ export function GenerateContent({ preview, isComputing, teamNameStyle, children 
               {isComputing && <Spinner message={translate('generate.computing')} />}
             </>
           }
-          renderItem={(team, index) => <PreviewTeamCard team={team} playerIds={playerIdsByTeam[index]} />}
+          renderItem={(team, index) => (
+            <PreviewTeamCard team={team} playerIds={playerIdsByTeam[index]} isLarge={hasTwoPanes} />
+          )}
         />
       </Fill>
     </Fill>

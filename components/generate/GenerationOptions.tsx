@@ -43,7 +43,7 @@ export function GenerationOptions({ activePlayerCount, teamNameStyle, onChangeNa
           onChange={(isOn) => updateSettings({ criteria: { ...criteria, [name]: isOn } })}
         />
       ))}
-      <Row wraps style={styles.nameStyleRow}>
+      <Row gap="xxs" wraps style={styles.nameStyleRow}>
         <Text>{translate('generate.nameStyle')}</Text>
         <View style={styles.nameStyleControl}>
           <SegmentedControl

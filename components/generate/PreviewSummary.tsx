@@ -83,7 +83,7 @@ export function PreviewSummary({ evaluation }: Pick<TeamPreview, 'evaluation'>):
           />
         </Banner>
       )}
-      {isUnbalanced && <Banner tone="warning" message={translate('generate.unbalanced')} />}
+      {isUnbalanced && <Banner tone="info" message={translate('generate.unbalanced')} />}
     </View>
   );
 }

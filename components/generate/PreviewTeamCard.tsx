@@ -12,19 +12,21 @@ import { radii, spacing } from '@/lib/theme/tokens';
 
 const MAX_LISTED_NAMES = 30;
 
-export function PreviewTeamCard({ team, playerIds }: { team: PlannedTeam; playerIds: string[] }): ReactElement {
+type Props = { team: PlannedTeam; playerIds: string[]; isLarge: boolean };
+
+export function PreviewTeamCard({ team, playerIds, isLarge }: Props): ReactElement {
   const { players } = useGroupContent();
   const memberIds = new Set(playerIds);
   // In the alphabetical order of `players`, because the order of `playerIds` can reveal the ranking.
   const names = players.filter((player) => memberIds.has(player.id)).map((player) => player.name);
   return (
     <Card role="group" aria-label={team.name} style={styles.card}>
-      <Icon name="shirt" size={28} fill={team.colour} />
+      <Icon name="shirt" size={isLarge ? 48 : 28} fill={team.colour} />
       <Fill>
         <Text variant="cardTitle" numberOfLines={2}>
           {team.name}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant={isLarge ? 'body' : 'caption'} color="textSecondary">
           {formatNameList(names, MAX_LISTED_NAMES)}
         </Text>
       </Fill>
@@ -34,6 +36,7 @@ export function PreviewTeamCard({ team, playerIds }: { team: PlannedTeam; player
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -56,7 +56,7 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
         onChange={(option) => updateSettings({ mode: option })}
       />
       <Card isPadded>
-        <Row>
+        <Row gap="xxs">
           <IconButton
             isFilled
             icon="remove"

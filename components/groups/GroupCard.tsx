@@ -14,7 +14,7 @@ import type { GroupSummary } from '@/lib/db/groups';
 import { formatNumber, translate } from '@/lib/i18n';
 import { formatRelativeTime } from '@/lib/i18n/dates';
 import { getGroupPath } from '@/lib/routes';
-import { sizes, spacing } from '@/lib/theme/tokens';
+import { iconSizes, sizes, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
 
 import { TeamColourStrip } from './TeamColourStrip';
@@ -41,7 +41,7 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
         <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        <Row gap="md" wraps>
+        <Row gap="sm" wraps>
           <Count
             icon="people-outline"
             value={playerCount}
@@ -78,8 +78,8 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
 
 function Count({ icon, value, unit }: { icon: IconName; value: number; unit: string }): ReactElement {
   return (
-    <Row>
-      <Icon name={icon} color="accentText" />
+    <Row gap="xxs">
+      <Icon name={icon} size={iconSizes.sm} color="accentText" />
       <Text color="textSecondary">
         <Text variant="bodyStrong">{formatNumber(value)}</Text> {unit}
       </Text>

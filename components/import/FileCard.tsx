@@ -10,21 +10,27 @@ import { DELIMITERS } from '@/lib/import/suggestDelimiter';
 
 const delimiterNames = { ',': 'comma', ';': 'semicolon', '|': 'bar', '\t': 'tab' } as const;
 
-type Props = {
+export type FileProps = {
   fileName: string;
   spreadsheet: Spreadsheet;
   onChangeFile: () => unknown;
   onChangeOptions: (changes: ReadOptions) => void;
 };
 
-export function FileCard({ fileName, spreadsheet, onChangeFile, onChangeOptions }: Props): ReactElement {
-  const { rows, sheetNames, sheetName, delimiter } = spreadsheet;
+export function FileCard({
+  fileName,
+  spreadsheet,
+  onChangeFile,
+  onChangeOptions,
+  dataRowCount,
+}: FileProps & { dataRowCount: number }): ReactElement {
+  const { sheetNames, sheetName, delimiter } = spreadsheet;
   return (
     <Card>
       <ListRow
         icon="document-text-outline"
         label={fileName}
-        description={translate('import.file.rowCount', { count: rows.length })}
+        description={translate('import.file.rowCount', { count: dataRowCount })}
         accessory={<TextButton label={translate('import.file.change')} onPress={onChangeFile} />}
       />
       {sheetName !== null && sheetNames.length > 1 && (

@@ -8,7 +8,6 @@ import type { ReadOptions } from '@/lib/import/readSpreadsheet';
 
 import { describeImportError } from './describeImportError';
 import { EncodingChoice } from './EncodingChoice';
-import { FileCard } from './FileCard';
 import { RosterPreview } from './RosterPreview';
 
 export function FileImport({
@@ -37,13 +36,12 @@ export function FileImport({
     return <EncodingChoice samples={reading.encodingSamples} onSelect={(encoding) => updateOptions({ encoding })} />;
   }
   return (
-    <RosterPreview key={JSON.stringify(options)} rows={reading.spreadsheet.rows}>
-      <FileCard
-        fileName={fileName}
-        spreadsheet={reading.spreadsheet}
-        onChangeFile={onChangeFile}
-        onChangeOptions={updateOptions}
-      />
-    </RosterPreview>
+    <RosterPreview
+      key={JSON.stringify(options)}
+      fileName={fileName}
+      spreadsheet={reading.spreadsheet}
+      onChangeFile={onChangeFile}
+      onChangeOptions={updateOptions}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import attempt from 'lodash/attempt';
 import xor from 'lodash/xor';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerDetails } from '@/components/players/PlayerDetails';
@@ -17,14 +17,16 @@ import { suggestColumnMapping } from '@/lib/import/suggestColumnMapping';
 import { spacing } from '@/lib/theme/tokens';
 
 import { describeImportError } from './describeImportError';
+import { FileCard, type FileProps } from './FileCard';
 import { ImportActionBar } from './ImportActionBar';
 import { MappingCard } from './MappingCard';
 import { PreviewRow } from './PreviewRow';
 
 const PREVIEW_ROW_COUNT = 10;
 
-/** The column mapping and the players that it yields. `children` are shown above them. */
-export function RosterPreview({ rows, children }: { rows: string[][]; children: ReactNode }): ReactElement {
+/** The column mapping and the players that it yields. */
+export function RosterPreview(fileProps: FileProps): ReactElement {
+  const { rows } = fileProps.spreadsheet;
   const existingNames = useGroupContent().players.map((player) => player.name);
   const importPlayers = useImportPlayers();
   const [mapping, setMapping] = useState(() => suggestColumnMapping(rows));
@@ -39,11 +41,12 @@ export function RosterPreview({ rows, children }: { rows: string[][]; children: 
 
   const header = (
     <>
-      {children}
-      <SectionHeader title={translate('import.file.columns')} />
+      {!selection && <Banner tone="error" message={describeImportError(result).message} style={styles.error} />}
+      <FileCard {...fileProps} dataRowCount={rows.length - 1 - (mapping.headerRowIndex ?? -1)} />
+      {rows.length > 0 && <SectionHeader title={translate('import.file.columns')} />}
       <View style={styles.mapping}>
         {rows.length > 0 && <MappingCard rows={rows} mapping={mapping} onChange={setMapping} />}
-        {!selection && <Banner tone="error" message={describeImportError(result).message} />}
+
         {unrecognizedGenderCount > 0 && (
           <Banner
             tone="warning"
@@ -100,4 +103,4 @@ export function RosterPreview({ rows, children }: { rows: string[][]; children: 
   );
 }
 
-const styles = StyleSheet.create({ mapping: { gap: spacing.xs } });
+const styles = StyleSheet.create({ error: { marginBottom: spacing.xs }, mapping: { gap: spacing.xs } });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -40,11 +41,14 @@ export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; 
   }
 
   return (
-    <Card isPadded role="group" aria-label={name}>
+    <Card isPadded role="group" aria-label={name} style={styles.stretched}>
+      <Text variant="cardTitle" numberOfLines={2} style={styles.stretched}>
+        {name}
+      </Text>
       <Row>
         <Fill>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {name}
+          <Text variant="caption" color="textSecondary">
+            {details.join(' · ')}
           </Text>
         </Fill>
         <Tag
@@ -53,14 +57,11 @@ export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; 
           label={translate('recycleBin.daysLeft', { count: countDaysUntilPurge(group.purgeAt, currentTime) })}
         />
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {details.join(' · ')}
-      </Text>
       <Row gap="sm" wraps>
         <Button variant="danger" label={translate('recycleBin.purge')} onPress={confirmPurge} />
         <Button
           variant="secondary"
-          icon="arrow-undo-outline"
+
           label={translate('recycleBin.restore')}
           onPress={handleRestore}
         />
@@ -68,3 +69,5 @@ export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ stretched: { flexGrow: 1 } });

@@ -15,6 +15,8 @@ import { formatPlayerName } from '@/lib/teams/members';
 import { usePalette } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
+const MAX_SHORT_NAME_LENGTH = 10;
+
 type Props = {
   /** Omitted on the scoreboard, where the list is read-only and set larger. */
   onPressPlayer?: (player: Player) => void;
@@ -66,7 +68,12 @@ function PlayerTeamRow({ player, team, onPressPlayer }: Props & { player: Player
         </Text>
       </Fill>
       <View style={[styles.team, { backgroundColor: team?.colour ?? palette.surfaceRaised }]}>
-        <Text variant="button" color={team ? 'onFill' : 'textSecondary'} isCentered numberOfLines={2}>
+        <Text
+          variant={teamName.length > MAX_SHORT_NAME_LENGTH ? 'captionStrong' : 'button'}
+          color={team ? 'onFill' : 'textSecondary'}
+          isCentered
+          numberOfLines={2}
+        >
           {teamName}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { FittedTitle } from '@/components/ui/FittedTitle';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Row';
 import { Score } from '@/components/ui/Score';
@@ -11,15 +12,19 @@ import type { TeamWithPoints } from '@/lib/db/teams';
 import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
 import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
-import { radii, spacing } from '@/lib/theme/tokens';
+import { radii, spacing, typography } from '@/lib/theme/tokens';
 
 import { PointButton } from './PointButton';
+
+const WIDE_BADGE_WIDTH = 250;
 
 type Props = { team: TeamWithPoints; memberCount: number; memberNames: string; isLeader: boolean; width: number };
 
 export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: Props): ReactElement {
   const addPoints = useAddPoints();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale > WIDE_BADGE_WIDTH;
+  const titleSize = typography[isWide || fontScale > 1 ? 'screenTitle' : 'cardTitle'].fontSize;
   const playerCountLabel = translate('common.playerCount', { count: memberCount });
   const summary = [
     team.name,
@@ -38,9 +43,12 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
       >
         <Row gap="xxs">
           <Fill>
-            <Text variant="cardTitle" color="onFill" numberOfLines={2}>
-              {team.name}
-            </Text>
+            <FittedTitle
+              text={team.name}
+              maxWidth={width - spacing.xxl}
+              maxHeight={titleSize * 2}
+              maxFontSize={titleSize}
+            />
           </Fill>
           {isLeader && <Icon name="trophy" color="onFill" />}
         </Row>
@@ -54,7 +62,12 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
           maxWidth={width - 2 * spacing.sm}
           maxFontSize={Math.min(width * 0.46, windowHeight / 6)}
         />
-        <Text variant="caption" color="onFill" numberOfLines={5} style={styles.memberNames}>
+        <Text
+          variant={isWide ? 'body' : 'footnote'}
+          color="onFill"
+          numberOfLines={windowHeight < 600 ? 3 : 5}
+          isCentered={isWide}
+        >
           {memberNames}
         </Text>
       </Touchable>
@@ -77,5 +90,4 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
 const styles = StyleSheet.create({
   badge: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs, borderRadius: radii.xl },
   summary: { flexGrow: 1 },
-  memberNames: { fontSize: 11, lineHeight: 14 },
 });

@@ -1,7 +1,9 @@
+import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 
 import { GridList, useColumns } from '@/components/ui/GridList';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { attachMembers, formatPlayerName } from '@/lib/teams/members';
 import { getStanding } from '@/lib/teams/ranking';
 import { spacing } from '@/lib/theme/tokens';
@@ -15,7 +17,9 @@ const MAX_LISTED_NAMES = 40;
 
 export function TeamBadges(): ReactElement {
   const { players, teams } = useGroupContent();
-  const maxColumnCount = Math.min(MAX_COLUMN_COUNT, Math.max(2, teams.length));
+  // A few teams fill a tablet best in two rows, and a phone in landscape in one.
+  const rowCount = useIsShortWindow() ? 1 : 2;
+  const maxColumnCount = clamp(Math.ceil(teams.length / rowCount), 2, MAX_COLUMN_COUNT);
   const { columnWidth } = useColumns(MIN_BADGE_WIDTH, spacing.sm, maxColumnCount);
   return (
     <GridList

@@ -11,6 +11,7 @@ import { addTeam } from '@/lib/db/teams';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { translate } from '@/lib/i18n';
 import { MAX_TEAM_COUNT } from '@/lib/limits';
 import { getGroupPath } from '@/lib/routes';
@@ -20,6 +21,7 @@ import { showToast } from '@/store/useToastStore';
 export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElement {
   const database = useDatabase();
   const { group, teams } = useGroupContent();
+  const isInSideBar = useIsShortWindow();
   const isAtLimit = teams.length >= MAX_TEAM_COUNT;
 
   const addition = useAction(async () => {
@@ -28,7 +30,7 @@ export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElemen
   });
 
   const tools = (
-    <View style={styles.tools}>
+    <View style={[styles.tools, isInSideBar && styles.sideBarTools]}>
       <ToolButton
         icon="dice-outline"
         label={translate('picker.titles.team')}
@@ -68,8 +70,13 @@ export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElemen
 }
 
 function ToolButton({ icon, label, path }: { icon: IconName; label: string; path: string }): ReactElement {
+  const isInSideBar = useIsShortWindow();
   return (
-    <Touchable aria-label={label} onPress={() => router.navigate(path)} style={styles.tool}>
+    <Touchable
+      aria-label={label}
+      onPress={() => router.navigate(path)}
+      style={[styles.tool, isInSideBar && styles.sideBarTool]}
+    >
       <Icon name={icon} size={iconSizes.lg} />
       <Text variant="toolLabel" color="textSecondary" isCentered>
         {label}
@@ -81,13 +88,15 @@ function ToolButton({ icon, label, path }: { icon: IconName; label: string; path
 const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: spacing.xxs,
     marginHorizontal: -spacing.sm,
     marginBottom: -spacing.xxs,
   },
+  sideBarTools: { flexWrap: 'wrap', gap: 0, marginHorizontal: 0 },
+  sideBarTool: { flexBasis: '33%' },
   tool: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/lib/theme/theme';
-import { radii, sizes, spacing } from '@/lib/theme/tokens';
+import { sizes, spacing } from '@/lib/theme/tokens';
 
-import { Row } from './Row';
 import { Text } from './Text';
 
 type Props = {
@@ -38,9 +37,7 @@ export function ActionBar({ children, hint, above, below, overlay }: Props): Rea
             {hint}
           </Text>
         ) : null}
-        <Row gap={isSideBar ? 'xs' : 'sm'} wraps>
-          {children}
-        </Row>
+        <View style={isSideBar ? styles.buttonColumn : styles.buttonRow}>{children}</View>
         {below}
       </ScrollView>
       {overlay}
@@ -50,7 +47,7 @@ export function ActionBar({ children, hint, above, below, overlay }: Props): Rea
 
 const useStyles = createThemedStyles((palette) => ({
   bar: { maxHeight: '60%', borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
-  sideBar: { width: sizes.sideBarWidth, maxHeight: '100%', borderLeftWidth: 1, borderTopLeftRadius: radii.lg },
+  sideBar: { width: sizes.sideBarWidth, maxHeight: '100%', borderTopWidth: 0, backgroundColor: palette.background },
   content: {
     alignSelf: 'center',
     width: '100%',
@@ -59,5 +56,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: spacing.screenMargin,
     paddingVertical: spacing.sm,
   },
-  sideContent: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttonColumn: { gap: spacing.xs },
+  sideContent: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 0, paddingLeft: 0 },
 }));

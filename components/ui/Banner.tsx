@@ -7,6 +7,7 @@ import { radii, sizes, spacing } from '@/lib/theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Fill, Row } from './Row';
 import { Text } from './Text';
 
 const toneIcons = {
@@ -28,12 +29,14 @@ type Props = {
 export function Banner({ tone, message, children, onDismiss, style }: Props): ReactElement {
   return (
     <Card role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, onDismiss && styles.dismissible, style]}>
-      <Icon {...toneIcons[tone]} />
       <View style={styles.content}>
-        <Text variant="control" style={styles.message}>
-          {message}
-        </Text>
-        {children}
+        <Row style={styles.message}>
+          <Icon {...toneIcons[tone]} />
+          <Fill>
+            <Text variant="control">{message}</Text>
+          </Fill>
+        </Row>
+        {children && <View style={styles.buttons}>{children}</View>}
       </View>
       {onDismiss && (
         <IconButton icon="close" color="textSecondary" label={translate('common.dismiss')} onPress={onDismiss} />
@@ -58,7 +61,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: spacing.md },
 });

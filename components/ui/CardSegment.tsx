@@ -11,6 +11,6 @@ export function CardSegment({ index, itemCount, children }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBelow: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -48,6 +48,8 @@ export function GridList<Item extends { id: string }>(props: Props<Item>): React
   const cellStyle = { flexGrow: 1, paddingHorizontal: gap / 2, paddingBottom: gap };
   return (
     <FlashList
+      // FlashList keeps the row heights of its previous grid when the column count changes.
+      key={columnCount}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}

@@ -9,7 +9,10 @@ import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 
-const LONG_TITLE_LENGTH = 16;
+/** The average width of a letter in the large title style. */
+const TITLE_CHARACTER_WIDTH = 13.5;
+
+const SWITCHER_WIDTH = 320;
 
 type Props = {
   title: string;
@@ -25,18 +28,18 @@ type Props = {
 
 export function Header({ title, backIcon = 'chevron-back', onBack, leading, actions, switcher }: Props): ReactElement {
   const goBack = useGoBack();
-  const isWide = useWindowDimensions().width > sizes.maxFormWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width > sizes.maxFormWidth;
+  const titleWidth = width - 2 * spacing.md - (actions ? 3 : 1) * sizes.touchTarget;
+  const isLongTitle =
+    title.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth - (isWide && switcher ? SWITCHER_WIDTH : 0);
   const backLabel = translate(backIcon === 'chevron-back' ? 'common.back' : 'common.close');
   return (
     <View>
       <Row gap="xxs" style={styles.titleRow}>
         {leading ?? <IconButton icon={backIcon} label={backLabel} onPress={onBack ?? goBack} />}
         <Fill>
-          <Text
-            role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'screenTitle'}
-            numberOfLines={2}
-          >
+          <Text role="heading" variant={isLongTitle ? 'cardTitle' : 'screenTitle'} numberOfLines={2}>
             {title}
           </Text>
         </Fill>
@@ -51,6 +54,6 @@ export function Header({ title, backIcon = 'chevron-back', onBack, leading, acti
 const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.header, paddingHorizontal: spacing.screenMargin / 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
-  inlineSwitcher: { width: 320, marginHorizontal: spacing.xs },
+  inlineSwitcher: { width: SWITCHER_WIDTH, marginHorizontal: spacing.xs },
   stackedSwitcher: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.sm },
 });

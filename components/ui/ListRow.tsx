@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/lib/theme/tokens';
+import { iconSizes, spacing } from '@/lib/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -64,7 +64,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 /** A row that leads to another screen or a sheet. */
 export function LinkRow(props: ListRowProps): ReactElement {
-  return <ListRow {...props} accessory={<Icon name="chevron-forward" color="textSecondary" />} />;
+  return <ListRow {...props} accessory={<Icon name="chevron-forward" size={iconSizes.sm} color="textSecondary" />} />;
 }
 
 const styles = StyleSheet.create({
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { maxWidth: '50%', marginLeft: -spacing.xxs, textAlign: 'right' },
 });

@@ -30,7 +30,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...t
 
 const styles = StyleSheet.create({
   ...typography,
-  centered: { textAlign: 'center' },
-  // Explicit, so that a right-to-left name lines up with the rest of its list.
-  leading: { textAlign: 'left' },
+  // Explicit, so that a right-to-left name lines up with its list and does not reverse the sentence around it.
+  centered: { textAlign: 'center', writingDirection: 'ltr' },
+  leading: { textAlign: 'left', writingDirection: 'ltr' },
 });

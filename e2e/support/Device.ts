@@ -144,6 +144,6 @@ export class Device {
 
   async movePointerTo(target: Locator) {
     const { x, y, width, height } = await target.boundingBox();
-    await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 8 });
+    await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 40 });
   }
 }

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
 export const TILE_GAP = 10;
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 86;
 const MIN_TILE_HEIGHT = 76;
 const PREFERRED_ASPECT_RATIO = 1.3;
 

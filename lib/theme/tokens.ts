@@ -54,6 +54,7 @@ export const typography = {
   control: { fontFamily: 'Inter_600SemiBold', fontSize: 13.5, lineHeight: 18 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
+  footnote: { fontFamily: 'Inter_400Regular', fontSize: 11, lineHeight: 14 },
   toolLabel: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   sectionLabel: {
     fontFamily: 'Inter_600SemiBold',
