@@ -4,7 +4,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { LIST_BOTTOM_PADDING, useColumns } from '@/components/ui/GridList';
+import { useColumns } from '@/components/ui/GridList';
+import { LIST_BOTTOM_PADDING, listDefaults } from '@/components/ui/listDefaults';
 import type { Player } from '@/lib/api/types';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
@@ -57,7 +58,7 @@ export function TeamBoard({ dropZoneState, onPressPlayer }: Props): ReactElement
             )}
             scrollEnabled={liftedChip === null}
             contentContainerStyle={styles.content}
-            maintainVisibleContentPosition={{ disabled: true }}
+            {...listDefaults}
           />
           {liftedChip && (
             <TargetHighlight frames={layout.frames} targetFrameIndex={targetFrameIndex} scrollOffset={scrollOffset} />

@@ -16,7 +16,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { LIST_BOTTOM_PADDING } from '@/components/ui/GridList';
+import { LIST_BOTTOM_PADDING } from '@/components/ui/listDefaults';
 import { playHaptic } from '@/lib/haptics';
 import { runAction } from '@/lib/hooks/useAction';
 import { calculateAutoScrollSpeed, findChip, findFrameIndex, type ChipHit } from '@/lib/teams/boardHitTest';

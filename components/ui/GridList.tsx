@@ -4,10 +4,8 @@ import { View, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/lib/theme/tokens';
 
+import { LIST_BOTTOM_PADDING, listDefaults } from './listDefaults';
 import { ContentWidthContext } from './ScreenBody';
-
-/** Lets the last row scroll clear of a toast or a floating button. */
-export const LIST_BOTTOM_PADDING = 88;
 
 type Columns = { columnCount: number; columnWidth: number };
 
@@ -58,10 +56,7 @@ export function GridList<Item extends { id: string }>(props: Props<Item>): React
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       contentContainerStyle={{ paddingHorizontal: spacing.screenMargin - gap / 2, paddingBottom: LIST_BOTTOM_PADDING }}
-      // Otherwise a row added at the top would appear above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
+      {...listDefaults}
     />
   );
 }

@@ -7,6 +7,7 @@ import { spacing } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
 
 import { CheckRow } from './CheckRow';
+import { listDefaults } from './listDefaults';
 import { ListRow, type ListRowProps } from './ListRow';
 import { NoMatches, SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -64,9 +65,7 @@ export function ListSheet<Item extends ListSheetItem>({
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => renderRow(item)}
           ListEmptyComponent={<NoMatches query={query} onChange={setQuery} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
+          {...listDefaults}
         />
       </View>
     </Sheet>

@@ -1,6 +1,6 @@
+import type { Tour } from './types';
 import { expect } from '../support/fixtures';
 import { edgeCaseGroup, lessonGroup, twoTeamGroup } from '../support/groups';
-import type { Tour } from './types';
 
 function buildErrorReply(status, code) {
   return { status, json: { error: { code, message: code } }, headers: { 'access-control-allow-origin': '*' } };

@@ -1,5 +1,5 @@
-import { LONG_PLAYER_NAME, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 import type { Tour } from './types';
+import { LONG_PLAYER_NAME, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 
 export const activityScenes: Record<string, Tour> = {
   async picker(device, inspectScene) {

@@ -1,3 +1,4 @@
+import type { Tour } from './types';
 import {
   LONG_PLAYER_NAME,
   edgeCaseGroup,
@@ -7,7 +8,6 @@ import {
   rosterGroup,
   twoTeamGroup,
 } from '../support/groups';
-import type { Tour } from './types';
 
 export const groupScenes: Record<string, Tour> = {
   async newGroup(device, inspectScene) {

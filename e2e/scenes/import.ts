@@ -1,5 +1,5 @@
-import { LONG_PLAYER_NAME, emptyGroup, lessonGroup } from '../support/groups';
 import type { Tour } from './types';
+import { LONG_PLAYER_NAME, emptyGroup, lessonGroup } from '../support/groups';
 
 export const importScenes: Record<string, Tour> = {
   async file(device, inspectScene) {

@@ -1,5 +1,5 @@
-import { LONG_PLAYER_NAME, edgeCaseGroup, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 import type { Tour } from './types';
+import { LONG_PLAYER_NAME, edgeCaseGroup, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 
 export const teamScenes: Record<string, Tour> = {
   async teams(device, inspectScene) {

@@ -6,6 +6,14 @@ import { migrateDatabase } from './migrations';
 import { TABLE_NAMES } from './rows';
 import { initializeSyncState } from './syncState';
 
+// With SQLite's default 4 KB pages and 2 MB cache, writing 5,000 players is dominated by file access.
+// A negative `cache_size` is in kibibytes.
+const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL;`;
+
 /** Commits the field values that an edit replaced, and deletes the rows that it created. */
 export type UndoAction = () => Promise<void>;
 
@@ -46,7 +54,7 @@ export async function openLocalDatabase({
   createId,
   getTime = () => Date.now(),
 }: LocalDatabaseOptions): Promise<LocalDatabase> {
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync(CONNECTION_SETTINGS);
   await migrateDatabase(connection);
   await initializeSyncState(connection, createId());
 

@@ -60,8 +60,10 @@ export async function requireRow<Entity extends EntityName>(
 }
 
 export async function upsertRows(connection: SqlConnection, entity: EntityName, rows: Row[]): Promise<void> {
+  // Without a WHERE clause, SQLite would parse ON as the start of a join constraint.
   await connection.runAsync(
-    `INSERT OR REPLACE INTO ${TABLE_NAMES[entity]} (id, data) SELECT value ->> 'id', value FROM json_each(?)`,
+    `INSERT INTO ${TABLE_NAMES[entity]} (id, data) SELECT value ->> 'id', value FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
     [JSON.stringify(rows)],
   );
 }

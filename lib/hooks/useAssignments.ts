@@ -1,14 +1,14 @@
 import difference from 'lodash/difference';
 
 import type { CompatibilityRule, Player } from '@/lib/api/types';
-import { assignPlayers, type PlayerAssignment } from '@/lib/db/players';
+import type { PlayerAssignment } from '@/lib/db/players';
 import { findViolatedRules } from '@/lib/generator/rules';
 import { translate } from '@/lib/i18n';
-import { getTeamName } from '@/lib/teams/members';
+import { applyAssignments, getTeamName } from '@/lib/teams/members';
 import { showToast } from '@/store/useToastStore';
 
-import { useDatabase } from './useAccount';
 import { useGroupContent } from './useGroupContent';
+import { useAssignPlayers } from './useOptimisticEdits';
 
 type AssignmentActions = {
   /** Shows `message` with Undo, and says so if the assignments break rules that were kept before. */
@@ -17,30 +17,20 @@ type AssignmentActions = {
   swapPlayers: (first: Player, second: Player) => Promise<void>;
 };
 
-function findViolationsAfter(
-  assignments: PlayerAssignment[],
-  players: Player[],
-  rules: CompatibilityRule[],
-): CompatibilityRule[] {
-  const assignedTeamIds = new Map(assignments.map(({ playerId, teamId }) => [playerId, teamId]));
-  const teamIdByPlayerId = new Map<string, string>();
-  for (const player of players) {
-    const teamId = assignedTeamIds.has(player.id) ? assignedTeamIds.get(player.id) : player.teamId;
-    if (teamId) teamIdByPlayerId.set(player.id, teamId);
-  }
-  return findViolatedRules(rules, teamIdByPlayerId);
+function findViolations(players: Player[], rules: CompatibilityRule[]): CompatibilityRule[] {
+  return findViolatedRules(rules, new Map(players.flatMap(({ id, teamId }) => (teamId ? [[id, teamId]] : []))));
 }
 
 export function useAssignments(): AssignmentActions {
-  const database = useDatabase();
-  const { players, teams, rules } = useGroupContent();
+  const { group, players, teams, rules } = useGroupContent();
+  const assignPlayers = useAssignPlayers(group.id);
 
   async function commitAssignments(assignments: PlayerAssignment[], message: string): Promise<void> {
+    const undo = await assignPlayers(assignments);
     const brokenRules = difference(
-      findViolationsAfter(assignments, players, rules),
-      findViolationsAfter([], players, rules),
+      findViolations(applyAssignments(players, assignments), rules),
+      findViolations(players, rules),
     );
-    const undo = await assignPlayers(database, assignments);
     // The pair is not named, because pupils may be looking at the screen.
     if (brokenRules.length > 0)
       showToast({

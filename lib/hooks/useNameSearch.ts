@@ -1,5 +1,5 @@
 import deburr from 'lodash/deburr';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 type NameSearch<Item> = { query: string; setQuery: (query: string) => void; matches: Item[] };
 
@@ -10,7 +10,7 @@ function foldText(text: string): string {
 
 export function useNameSearch<Item extends { name: string }>(items: Item[]): NameSearch<Item> {
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
+  const foldedQuery = useDeferredValue(foldText(query.trim()));
   const isSearching = foldedQuery !== '';
   const foldedNames = useMemo(
     () => (isSearching ? items.map((item) => foldText(item.name)) : []),

@@ -1,38 +1,36 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Player } from '@/lib/api/types';
-import { updatePlayer } from '@/lib/db/players';
+import type { UndoAction } from '@/lib/db/database';
+import { assignPlayers, updatePlayer, type PlayerAssignment } from '@/lib/db/players';
 import { addPoints } from '@/lib/db/pointEntries';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { playHaptic } from '@/lib/haptics';
+import { applyAssignments } from '@/lib/teams/members';
 
 import { useAccount } from './useAccount';
 
-type OptimisticEdit<Row> = { queryKey: QueryKey; id: string; updateRow: (row: Row) => Row; commit: Promise<void> };
+type OptimisticEdit<Row, Result> = { queryKey: QueryKey; updateRows: (rows: Row[]) => Row[]; commit: Promise<Result> };
 
 /** Shows an edit before `commit` finishes. Database calls run in order, so every later read includes the edit. */
-async function applyOptimistically<Row extends { id: string }>(
+function applyOptimistically<Row, Result>(
   queryClient: QueryClient,
-  { queryKey, id, updateRow, commit }: OptimisticEdit<Row>,
-): Promise<void> {
+  { queryKey, updateRows, commit }: OptimisticEdit<Row, Result>,
+): Promise<Result> {
   void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<Row[]>(queryKey, (rows) => rows?.map((row) => (row.id === id ? updateRow(row) : row)));
-  try {
-    await commit;
-  } finally {
-    // Undoes the edit if the commit failed or changed nothing. Otherwise it joins the read that the commit started.
-    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-  }
+  queryClient.setQueryData<Row[]>(queryKey, (rows) => rows && updateRows(rows));
+  // Undoes the edit if the commit failed or changed nothing. Otherwise it joins the read that the commit started.
+  return commit.finally(() => void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
 }
 
 export function useAddPoints(): (team: TeamWithPoints, delta: number, reason?: string) => Promise<void> {
   const { database, queryClient } = useAccount();
   return ({ id, groupId }, delta, reason) => {
     playHaptic('point');
-    return applyOptimistically<TeamWithPoints>(queryClient, {
+    return applyOptimistically(queryClient, {
       queryKey: ['teams', groupId],
-      id,
-      updateRow: (team) => ({ ...team, points: team.points + delta }),
+      updateRows: (teams: TeamWithPoints[]) =>
+        teams.map((team) => (team.id === id ? { ...team, points: team.points + delta } : team)),
       commit: addPoints(database, id, delta, reason ?? null),
     });
   };
@@ -41,10 +39,20 @@ export function useAddPoints(): (team: TeamWithPoints, delta: number, reason?: s
 export function useTogglePlayerActive(): (player: Player) => Promise<void> {
   const { database, queryClient } = useAccount();
   return ({ id, groupId, active }) =>
-    applyOptimistically<Player>(queryClient, {
+    applyOptimistically(queryClient, {
       queryKey: ['players', groupId],
-      id,
-      updateRow: (player) => ({ ...player, active: !active }),
+      updateRows: (players: Player[]) =>
+        players.map((player) => (player.id === id ? { ...player, active: !active } : player)),
       commit: updatePlayer(database, id, { active: !active }),
+    });
+}
+
+export function useAssignPlayers(groupId: string): (assignments: PlayerAssignment[]) => Promise<UndoAction> {
+  const { database, queryClient } = useAccount();
+  return (assignments) =>
+    applyOptimistically(queryClient, {
+      queryKey: ['players', groupId],
+      updateRows: (players: Player[]) => applyAssignments(players, assignments),
+      commit: assignPlayers(database, assignments),
     });
 }

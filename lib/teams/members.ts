@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
 import type { Player } from '@/lib/api/types';
+import type { PlayerAssignment } from '@/lib/db/players';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { translate } from '@/lib/i18n';
 
@@ -10,6 +11,15 @@ export type TeamWithMembers = TeamWithPoints & { members: Player[] };
 export function attachMembers(teams: TeamWithPoints[], players: Player[]): TeamWithMembers[] {
   const membersByTeamId = groupBy(players, 'teamId');
   return teams.map((team) => ({ ...team, members: membersByTeamId[team.id] ?? [] }));
+}
+
+/** Returns `players` as they will be after `assignments`. */
+export function applyAssignments(players: Player[], assignments: PlayerAssignment[]): Player[] {
+  const teamIdByPlayerId = new Map(assignments.map(({ playerId, teamId }) => [playerId, teamId]));
+  return players.map((player) => {
+    const teamId = teamIdByPlayerId.get(player.id);
+    return teamId === undefined ? player : { ...player, teamId };
+  });
 }
 
 export function listUnassignedPlayers(players: Player[]): Player[] {

@@ -1,6 +1,7 @@
 import { Stack, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FocusedGroupContent } from '@/components/groups/FocusedGroupContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
@@ -19,7 +20,10 @@ export default function GroupLayout(): ReactElement {
   if (group && players && teams && rules) {
     return (
       <GroupContentContext value={{ group, players, teams, rules }}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <FocusedGroupContent>{children}</FocusedGroupContent>}
+        />
       </GroupContentContext>
     );
   }

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { FocusedGroupContent } from '@/components/groups/FocusedGroupContent';
 import { GroupHeader } from '@/components/groups/GroupHeader';
 import { Screen } from '@/components/ui/Screen';
 
@@ -9,6 +10,7 @@ export default function GroupTabsLayout(): ReactElement {
     <Screen>
       <Tabs
         backBehavior="none"
+        screenLayout={({ children }) => <FocusedGroupContent>{children}</FocusedGroupContent>}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
         tabBar={({ state, navigation }) => (
           <GroupHeader selectedTab={state.routes[state.index].name} onSelectTab={navigation.navigate} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -28,7 +28,8 @@ export default function TeamsTab(): ReactElement {
   const { group, teams } = useGroupContent();
   const defaultView = useDefaultView();
   const [selectedView, setSelectedView] = useState<TeamView>();
-  const view = selectedView ?? defaultView;
+  // Deferred, so that the switcher responds before the new view has rendered.
+  const view = useDeferredValue(selectedView ?? defaultView);
   const dropZoneState = useSharedValue<DropZoneState>('hidden');
   const openPlayerMenu = usePlayerMenu();
 
@@ -45,7 +46,7 @@ export default function TeamsTab(): ReactElement {
           <View style={styles.controls}>
             <Row>
               <Fill>
-                <TeamViewSwitcher view={view} onChange={setSelectedView} />
+                <TeamViewSwitcher view={selectedView ?? defaultView} onChange={setSelectedView} />
               </Fill>
               <IconButton
                 isFilled
