@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNDEFINED_DATABASE_SQLSTATE = '3D000';
@@ -9,7 +9,7 @@ const UNDEFINED_DATABASE_SQLSTATE = '3D000';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/team_maker_dev`;
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;
@@ -41,6 +41,20 @@ function createDatabase(name: string): Promise<void> {
   return runAdminStatement(`CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`);
 }
 
+/** Ends this role's connections only: a role that is not a superuser may not signal an autovacuum worker. */
+export function terminateConnections(databaseName: string): Promise<void> {
+  return runAdminStatement(
+    `SELECT pg_terminate_backend(pid, ${CONNECTION_TIMEOUT_MS}) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(databaseName)} AND usename = current_user`,
+  );
+}
+
+/** WITH (FORCE) needs a superuser while autovacuum runs, whereas a plain DROP cancels the worker. */
+async function dropDatabase(name: string): Promise<void> {
+  await terminateConnections(name);
+  await runAdminStatement(`DROP DATABASE ${escapeIdentifier(name)}`);
+}
+
 export async function createDevDatabaseIfMissing(): Promise<void> {
   try {
     await runStatement(DEV_DATABASE_URL, 'SELECT 1');
@@ -54,7 +68,7 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `team_maker_temporary_${randomBytes(8).toString('hex')}`;
   await createDatabase(name);
-  return { name, url: getDatabaseUrl(name), drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
 
 /** Prints one line with the address tried, without its password, and exits with code 1. */

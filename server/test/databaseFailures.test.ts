@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { expect, it, onTestFinished } from 'vitest';
-import { runAdminStatement } from '../dev/databases.js';
+import { runAdminStatement, terminateConnections } from '../dev/databases.js';
 import { createApp } from '../src/app.js';
 import { createPool } from '../src/database/pool.js';
 import { buildEmail, buildGroup, buildPlayer } from './support/builders.js';
@@ -23,9 +23,7 @@ it('answers 503 during an outage and recovers after it', async () => {
     ]);
 
   await runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
-  await runAdminStatement(
-    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${database.name}'`,
-  );
+  await terminateConnections(database.name);
   const responsesDuringOutage = await sendRequests();
   await runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`);
 
