@@ -6,7 +6,7 @@ import { buildEmail } from './support/builders.js';
 import { startResettingServer, startSmtpServer } from './support/localServers.js';
 import { startTestServer } from './support/testServer.js';
 
-const { dependencies } = await startTestServer();
+const { dependencies, logLines } = await startTestServer();
 
 function requestCodeThrough(smtpUrl: string, body: object) {
   const mailer = createSmtpMailer(smtpUrl, 'Team Maker <codes@example.com>');
@@ -39,4 +39,13 @@ it('gives mailUnavailable when the SMTP connection fails', async () => {
   });
 
   expect(response).toMatchObject({ status: 503, body: { error: { code: 'mailUnavailable' } } });
+});
+
+it("logs the status of an SMTP refusal without the reply's text", async () => {
+  const smtpServer = await startSmtpServer(new Error('"123456 is your Team Maker code" to ada@example.com is spam'));
+
+  await requestCodeThrough(smtpServer.url, { email: 'ada@example.com' }).expect(503);
+
+  expect(logLines.join()).not.toMatch(/123456 is your|ada@example\.com/);
+  expect(logLines.join()).toContain('EMESSAGE, status 450');
 });

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 import { ApiError } from '../http/errors.js';
 import { CODE_LIFETIME_MINUTES } from './codes.js';
 import type { Locale } from './schemas.js';
@@ -25,6 +26,14 @@ const TEMPLATES: Record<Locale, (code: string) => { subject: string; text: strin
   }),
 };
 
+const smtpRefusalSchema = z.object({ code: z.string(), responseCode: z.number() });
+
+/** A refusal's text can quote the recipient or the subject, which holds the sign-in code, so it must not be logged. */
+function redactSmtpError(error: unknown): unknown {
+  const { data: refusal } = smtpRefusalSchema.safeParse(error);
+  return refusal ? new Error(`SMTP command failed with ${refusal.code}, status ${refusal.responseCode}`) : error;
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -38,8 +47,10 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     async sendCode(email, code, locale) {
       try {
         await transport.sendMail({ from, to: email, ...TEMPLATES[locale](code) });
-      } catch (cause) {
-        throw new ApiError('mailUnavailable', 'SMTP server did not accept the message', { cause });
+      } catch (error) {
+        throw new ApiError('mailUnavailable', 'SMTP server did not accept the message', {
+          cause: redactSmtpError(error),
+        });
       }
     },
   };

@@ -4,8 +4,11 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Starts an SMTP server that requires a password and records its messages, until the calling test ends. */
-export async function startSmtpServer() {
+/**
+ * Starts an SMTP server that requires a password and records its messages, until the calling test ends.
+ * With `rejection`, it refuses each message with that error.
+ */
+export async function startSmtpServer(rejection?: Error) {
   const messages: { recipients: string[]; source: string }[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -15,7 +18,7 @@ export async function startSmtpServer() {
     },
     async onData(stream, session, callback) {
       messages.push({ recipients: session.envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      callback();
+      callback(rejection);
     },
   });
   const server = smtpServer.listen(0, '127.0.0.1');
