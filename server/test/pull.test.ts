@@ -20,6 +20,13 @@ it('includes the user in a first pull', async () => {
   });
 });
 
+it("includes the user in a first pull's first page even when a full page of rows is older", async () => {
+  await account.pushChanges(Array.from({ length: PULL_PAGE_SIZE }, () => buildGroup()));
+  await account.pushChanges([buildUpdate({ entity: 'user', id: account.user.id }, { defaultView: 'list' })]);
+
+  expect((await account.pullChanges()).user).toMatchObject({ defaultView: 'list' });
+});
+
 it('returns only the rows changed after the cursor', async () => {
   const { group, player } = buildEveryEntity();
   await account.pushChanges([group, player]);

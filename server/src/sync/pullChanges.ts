@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { findUser } from '../account/queries.js';
 import type { AuthenticatedSession } from '../auth/sessions.js';
 import { runTransaction } from '../database/pool.js';
 import type { PullResponse } from './schemas.js';
@@ -55,7 +56,8 @@ export async function pullChanges(
   const lastRow = page.at(-1);
 
   return {
-    user: selectData(page, 'user')[0] ?? null,
+    // A first page has the user even if an edit has moved its version to a later page.
+    user: sinceVersion === 0 ? await findUser(pool, session.userId) : (selectData(page, 'user')[0] ?? null),
     groups: selectData(page, 'group'),
     players: selectData(page, 'player'),
     teams: selectData(page, 'team'),
