@@ -14,6 +14,7 @@ import {
 } from '../src/classroom/schemas.js';
 import { healthResponseSchema } from '../src/health/schemas.js';
 import { errorResponseSchema, STATUS_BY_ERROR_CODE, type ErrorCode } from '../src/http/errors.js';
+import { ENTITY_DEFINITIONS } from '../src/sync/entities.js';
 import * as entitySchemas from '../src/sync/entitySchemas.js';
 import { pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema } from '../src/sync/schemas.js';
 
@@ -37,6 +38,10 @@ const CLASSROOM_ERROR_CODES: ErrorCode[] = [
   'classroomRateLimited',
   'classroomUnavailable',
 ];
+
+const IMMUTABLE_FIELD_NAMES = Object.entries(ENTITY_DEFINITIONS).flatMap(([entity, { immutableFields }]) =>
+  immutableFields.map((field) => `${entity}.${field}`),
+);
 
 function describeJson(schema: z.ZodType): ZodContentObject {
   return { 'application/json': { schema } };
@@ -119,6 +124,7 @@ const ROUTES: RouteConfig[] = [
     method: 'post',
     path: '/sync',
     operationId: 'pushChanges',
+    description: `An update is rejected if it changes any of ${IMMUTABLE_FIELD_NAMES.join(', ')}.`,
     request: { body: { required: true, content: describeJson(pushRequestSchema) } },
     responses: {
       200: {

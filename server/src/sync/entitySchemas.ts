@@ -14,7 +14,9 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 
 const dateTimeSchema = z.iso
   .datetime({ precision: 3 })
-  .refine((dateTime) => !dateTime.startsWith('0000'), 'year must be at least 1');
+  .refine((dateTime) => !dateTime.startsWith('0000'), 'year must be at least 1')
+  // The date-time format alone would also allow offsets and other precisions.
+  .meta({ pattern: String.raw`\.\d{3}Z$` });
 const deletedAtSchema = dateTimeSchema.nullable();
 
 export const userFieldsSchema = z
