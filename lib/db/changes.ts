@@ -19,6 +19,10 @@ export function buildDeletion(entity: Exclude<EntityName, 'user'>, id: string, d
   return { entity, operation: 'update', id, fields: { deletedAt } };
 }
 
+export function buildRestoration(entity: Exclude<EntityName, 'user'>, id: string): ChangeDraft {
+  return { entity, operation: 'update', id, fields: { deletedAt: null } };
+}
+
 /** Returns the defined `fields` that differ from `row`. Sending the others could overwrite another device's edits. */
 export function pickChangedFields<Fields extends object>(row: NoInfer<Fields>, fields: Fields): Partial<Fields> {
   const changedFields: Partial<Fields> = {};
@@ -57,6 +61,8 @@ function getStoredFields(change: Change): object {
 
 /** Returns the changes that undo `draft`, given its row as it was before. */
 export function invertChange(draft: ChangeDraft, previousRow: Row | undefined, now: string): ChangeDraft[] {
-  if (previousRow) return [Object.assign({}, draft, { fields: pick(previousRow, Object.keys(draft.fields)) })];
-  return draft.operation === 'create' && draft.entity !== 'user' ? [buildDeletion(draft.entity, draft.id, now)] : [];
+  // If a `create` reused a deleted team's id, restoring that row's values would rename a team that points keep visible.
+  const isNewRow = draft.operation === 'create' && (!previousRow || previousRow.deletedAt !== null);
+  if (isNewRow && draft.entity !== 'user') return [buildDeletion(draft.entity, draft.id, now)];
+  return previousRow ? [Object.assign({}, draft, { fields: pick(previousRow, Object.keys(draft.fields)) })] : [];
 }

@@ -36,3 +36,8 @@ export async function selectJsonRows<Row>(
   );
   return JSON.parse(rows);
 }
+
+/** Runs a query that yields a column named `id`, and returns its values. */
+export function selectIds(connection: SqlConnection, sql: string, parameters: SqlParameters): Promise<string[]> {
+  return selectJsonRows(connection, `SELECT json_quote(id) AS data FROM (${sql})`, parameters);
+}

@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import type { Group, TeamNameStyle } from '@/lib/api/types';
 import { MAX_GROUP_NAME_LENGTH } from '@/lib/limits';
 
-import { buildDeletion, type ChangeDraft } from './changes';
+import { buildDeletion, buildRestoration, type ChangeDraft } from './changes';
 import { selectJsonRows, type SqlParameters } from './connection';
 import type { LocalDatabase, UndoAction } from './database';
 import { buildPlayerCreation, selectPlayers } from './players';
@@ -86,7 +86,7 @@ export function deleteGroup(database: LocalDatabase, id: string): Promise<UndoAc
 }
 
 export async function restoreGroup(database: LocalDatabase, id: string): Promise<void> {
-  await database.commitChanges(() => [{ entity: 'group', operation: 'update', id, fields: { deletedAt: null } }]);
+  await database.commitChanges(() => [buildRestoration('group', id)]);
 }
 
 /** Permanently deletes a group that is in the recycle bin. */

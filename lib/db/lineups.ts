@@ -27,7 +27,7 @@ interface TeamPlanInput {
   teamNameStyle: TeamNameStyle;
 }
 
-export interface TeamPlan {
+interface TeamPlan {
   /** `teamCount` teams, by order. */
   teams: PlannedTeam[];
   removedTeams: TeamWithPoints[];

@@ -4,13 +4,13 @@ import type { Player } from '@/lib/api/types';
 import { MAX_PLAYER_NAME_LENGTH, MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 
 import { buildDeletion, pickChangedFields, type ChangeDraft } from './changes';
-import { selectJsonRows, selectSingleRow, type SqlConnection } from './connection';
+import { selectIds, selectJsonRows, selectSingleRow, type SqlConnection } from './connection';
 import type { LocalDatabase, UndoAction } from './database';
 import { requireRow, selectRowsById } from './rows';
 import { MAX_EXTERNAL_ID_LENGTH, parseInteger, parseOptionalText, parseText } from './validation';
 
 /** Comparing two `sortKey` values with `<` gives alphabetical order. */
-export type PlayerWithSortKey = Player & { sortKey: string };
+type PlayerWithSortKey = Player & { sortKey: string };
 
 export type PlayerDraft = Pick<Player, 'name' | 'gender' | 'strength' | 'source'> & Partial<Pick<Player, 'externalId'>>;
 
@@ -114,9 +114,9 @@ export function setPlayersActive(database: LocalDatabase, ids: string[], active:
 export function deletePlayer(database: LocalDatabase, id: string): Promise<UndoAction> {
   return database.commitChanges(async ({ connection, now }) => {
     const { groupId } = await requireRow(connection, 'player', id);
-    const ruleIds = await selectJsonRows<string>(
+    const ruleIds = await selectIds(
       connection,
-      'SELECT json_quote(id) AS data FROM rules WHERE groupId = ? AND deletedAt IS NULL AND ? IN (playerAId, playerBId)',
+      'SELECT id FROM rules WHERE groupId = ? AND deletedAt IS NULL AND ? IN (playerAId, playerBId)',
       [groupId, id],
     );
     return [buildDeletion('player', id, now), ...ruleIds.map((ruleId) => buildDeletion('rule', ruleId, now))];

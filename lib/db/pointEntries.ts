@@ -1,8 +1,8 @@
 import type { PointEntry } from '@/lib/api/types';
 import { MAX_POINT_DELTA, MAX_REASON_LENGTH } from '@/lib/limits';
 
-import { buildDeletion, type ChangeDraft } from './changes';
-import { selectJsonRows, selectSingleRow, type SqlConnection } from './connection';
+import { buildDeletion, buildRestoration, type ChangeDraft } from './changes';
+import { selectIds, selectJsonRows, selectSingleRow, type SqlConnection } from './connection';
 import type { LocalDatabase, UndoAction } from './database';
 import { requireRow } from './rows';
 import { parseInteger, parseOptionalText } from './validation';
@@ -62,11 +62,22 @@ export async function addPoints(
   });
 }
 
+/** Restores the deleted teams that only their entries keep visible, so that removing points never removes a team. */
+async function buildTeamRestorations(connection: SqlConnection, teamIds: string[]): Promise<ChangeDraft[]> {
+  const deletedTeamIds = await selectIds(
+    connection,
+    'SELECT id FROM visibleTeams WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL',
+    [JSON.stringify(teamIds)],
+  );
+  return deletedTeamIds.map((id) => buildRestoration('team', id));
+}
+
 /** Deletes the team's newest entry, if it has one. */
 export async function undoLastEntry(database: LocalDatabase, teamId: string): Promise<void> {
   await database.commitChanges(async ({ connection, now }) => {
     const entries = await selectNewestEntries(connection, teamId, 1);
-    return entries.map(({ id }) => buildDeletion('pointEntry', id, now));
+    const restorations = await buildTeamRestorations(connection, [teamId]);
+    return [...restorations, ...entries.map(({ id }) => buildDeletion('pointEntry', id, now))];
   });
 }
 
@@ -75,10 +86,9 @@ export async function buildEntryDeletions(
   teamIds: string[],
   now: string,
 ): Promise<ChangeDraft[]> {
-  const entryIds = await selectJsonRows<string>(
+  const entryIds = await selectIds(
     connection,
-    `SELECT json_quote(id) AS data FROM pointEntries
-     WHERE teamId IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL`,
+    'SELECT id FROM pointEntries WHERE teamId IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL',
     [JSON.stringify(teamIds)],
   );
   return entryIds.map((id) => buildDeletion('pointEntry', id, now));
@@ -86,11 +96,8 @@ export async function buildEntryDeletions(
 
 export function resetPoints(database: LocalDatabase, groupId: string): Promise<UndoAction> {
   return database.commitChanges(async ({ connection, now }) => {
-    const teamIds = await selectJsonRows<string>(
-      connection,
-      'SELECT json_quote(id) AS data FROM teams WHERE groupId = ?',
-      [groupId],
-    );
-    return buildEntryDeletions(connection, teamIds, now);
+    const teamIds = await selectIds(connection, 'SELECT id FROM teams WHERE groupId = ?', [groupId]);
+    const restorations = await buildTeamRestorations(connection, teamIds);
+    return [...restorations, ...(await buildEntryDeletions(connection, teamIds, now))];
   });
 }

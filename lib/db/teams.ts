@@ -8,7 +8,7 @@ import { MAX_TEAM_COUNT, MAX_TEAM_NAME_LENGTH } from '@/lib/limits';
 import { getDefaultTeamColour, getDefaultTeamName } from '@/lib/teams/teamDefaults';
 
 import { buildDeletion, pickChangedFields, type ChangeDraft } from './changes';
-import { selectJsonRows, type SqlConnection } from './connection';
+import { selectIds, selectJsonRows, type SqlConnection } from './connection';
 import type { LocalDatabase, UndoAction } from './database';
 import { buildAssignment } from './players';
 import { buildEntryDeletions } from './pointEntries';
@@ -69,9 +69,9 @@ export async function buildTeamDeletions(
 }
 
 async function buildUnassignments(connection: SqlConnection, groupId: string, teamId: string): Promise<ChangeDraft[]> {
-  const playerIds = await selectJsonRows<string>(
+  const playerIds = await selectIds(
     connection,
-    'SELECT json_quote(id) AS data FROM players WHERE groupId = ? AND deletedAt IS NULL AND teamId = ?',
+    'SELECT id FROM players WHERE groupId = ? AND deletedAt IS NULL AND teamId = ?',
     [groupId, teamId],
   );
   return playerIds.map((playerId) => buildAssignment(playerId, null));

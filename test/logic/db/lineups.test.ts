@@ -86,6 +86,18 @@ describe('applyLineup', () => {
     expect(await readGroupContent(database, groupId)).toEqual(expectedContent);
   });
 
+  it('keeps a new team that was given points, under the same name, when the line-up is undone', async () => {
+    const { database, groupId, playerIds, teamIds } = await openSeededDatabase({ teamCount: 1 });
+    await updateTeam(database, teamIds[0], { name: 'Lions' });
+    await deleteTeam(database, teamIds[0]);
+    const undo = await applyLineup(database, groupId, buildLineup([playerIds]));
+    await addPoints(database, teamIds[0], 5, null);
+
+    await undo();
+
+    expect(await listTeams(database, groupId)).toMatchObject([{ name: 'Red', points: 5 }]);
+  });
+
   it('keeps the last 8 team keys, oldest first', async () => {
     const { database, groupId, playerIds } = await openSeededDatabase();
     for (let index = 0; index < 9; index++) await applyLineup(database, groupId, buildLineup([playerIds]));

@@ -42,6 +42,15 @@ it('removes the two newest entries for two concurrent undos', async () => {
   expect(await listPointEntries(database, teamIds[0], 10)).toMatchObject([{ delta: 1 }]);
 });
 
+it("resets every team's points", async () => {
+  const { database, groupId, teamIds } = await openSeededDatabase();
+  for (const teamId of teamIds) await addPoints(database, teamId, 5, null);
+
+  await resetPoints(database, groupId);
+
+  expect(await listTeams(database, groupId)).toMatchObject([{ points: 0 }, { points: 0 }]);
+});
+
 it('restores only the entries that a reset deleted on undo', async () => {
   const { database, groupId, teamIds } = await openSeededDatabase();
   await addPoints(database, teamIds[0], 5, null);
@@ -50,9 +59,8 @@ it('restores only the entries that a reset deleted on undo', async () => {
   await undoLastEntry(database, teamIds[1]);
 
   const undo = await resetPoints(database, groupId);
-  expect(await listTeams(database, groupId)).toMatchObject([{ points: 0 }, { points: 0 }]);
-
   await undo();
+
   expect(await listTeams(database, groupId)).toMatchObject([{ points: 5 }, { points: 7 }]);
 });
 

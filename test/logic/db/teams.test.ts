@@ -1,7 +1,7 @@
 import { v5 } from 'uuid';
 
 import { assignPlayers, listPlayers } from '@/lib/db/players';
-import { addPoints } from '@/lib/db/pointEntries';
+import { addPoints, resetPoints, undoLastEntry } from '@/lib/db/pointEntries';
 import { addTeam, deleteTeam, listTeams, updateTeam } from '@/lib/db/teams';
 
 import { openSeededDatabase } from './builders';
@@ -36,17 +36,50 @@ it("reuses a deleted team's order without its name, points or members", async ()
   expect(await listPlayers(database, groupId)).toMatchObject([{ teamId: null }]);
 });
 
+it('deletes a team that has points', async () => {
+  const { database, groupId, teamIds } = await openSeededDatabase({ teamCount: 1 });
+  await addPoints(database, teamIds[0], 5, null);
+
+  await deleteTeam(database, teamIds[0]);
+
+  expect(await listTeams(database, groupId)).toEqual([]);
+});
+
 it('restores a deleted team with its members and points on undo', async () => {
   const { database, groupId, playerIds, teamIds } = await openSeededDatabase({ playerNames: ['Ada'], teamCount: 1 });
   await assignPlayers(database, [{ playerId: playerIds[0], teamId: teamIds[0] }]);
   await addPoints(database, teamIds[0], 5, null);
 
   const undo = await deleteTeam(database, teamIds[0]);
-  expect(await listTeams(database, groupId)).toEqual([]);
-
   await undo();
+
   expect(await listTeams(database, groupId)).toMatchObject([{ points: 5, deletedAt: null }]);
   expect(await listPlayers(database, groupId)).toMatchObject([{ teamId: teamIds[0] }]);
+});
+
+describe('a deleted team that is visible because it has points', () => {
+  async function openDatabaseWithDeletedTeam() {
+    const { database, groupId, teamIds } = await openSeededDatabase({ teamCount: 1 });
+    await deleteTeam(database, teamIds[0]);
+    await addPoints(database, teamIds[0], 5, null);
+    return { database, groupId, teamId: teamIds[0] };
+  }
+
+  it('stays when the points are reset', async () => {
+    const { database, groupId, teamId } = await openDatabaseWithDeletedTeam();
+
+    await resetPoints(database, groupId);
+
+    expect(await listTeams(database, groupId)).toMatchObject([{ id: teamId, points: 0 }]);
+  });
+
+  it('stays when its only entry is undone', async () => {
+    const { database, groupId, teamId } = await openDatabaseWithDeletedTeam();
+
+    await undoLastEntry(database, teamId);
+
+    expect(await listTeams(database, groupId)).toMatchObject([{ id: teamId, points: 0 }]);
+  });
 });
 
 it.each([{ name: 'x'.repeat(41) }, { colour: 'red' }, { colour: '#FFF' }])('refuses the update %j', async (fields) => {
