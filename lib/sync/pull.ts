@@ -34,7 +34,8 @@ export async function pullPage(database: LocalDatabase, api: SyncApi): Promise<P
     }
     const purgedGroups = await removePurgedGroups(connection, page.purgedGroupIds);
     if (purgedGroups.length > 0) changedEntities.push(...GROUP_ENTITIES);
-    if (!page.hasMore && page.purgedGroupIds.length > 0) await removeOrphanedEntries(connection);
+    // Any earlier page may have reported a purge, even before a restart. An idle poll repeats its cursor.
+    if (!page.hasMore && page.cursor !== cursor) await removeOrphanedEntries(connection);
     if (!page.hasMore) await clearUnsyncedGroups(connection);
 
     const state = await selectSyncState(connection);

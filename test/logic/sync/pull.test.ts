@@ -79,12 +79,16 @@ it("discards only a purged group's pending changes", async () => {
   expect(await listOutbox(database)).toMatchObject([{ fields: { name: 'Quiz night' } }]);
 });
 
-it('removes a pulled entry whose team was purged before its page arrived', async () => {
+it.each([
+  { position: 'the last', hasMore: false },
+  { position: 'a middle', hasMore: true },
+])('removes a pulled entry whose team never arrives when $position page reports a purge', async ({ hasMore }) => {
   const { database, api, engine } = await createTestEngine();
   const entry = buildServerPointEntry();
   api.pullChanges
     .mockResolvedValueOnce(buildPage({ pointEntries: [entry], hasMore: true }))
-    .mockResolvedValueOnce(buildPage({ purgedGroupIds: [buildServerGroup().id] }));
+    .mockResolvedValueOnce(buildPage({ purgedGroupIds: [buildServerGroup().id], cursor: '2', hasMore }))
+    .mockResolvedValueOnce(buildPage({ groups: [buildServerGroup()], cursor: '3' }));
 
   await engine.syncNow();
 
