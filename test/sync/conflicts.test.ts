@@ -8,7 +8,7 @@ import {
   restoreGroup,
 } from '@/lib/db/groups';
 import { applyLineup } from '@/lib/db/lineups';
-import { addPlayers, listPlayers, updatePlayer } from '@/lib/db/players';
+import { addPlayers, listPlayers, setPlayersActive, updatePlayer } from '@/lib/db/players';
 import { addPoints, listPointEntries } from '@/lib/db/pointEntries';
 import { listRules, setRules } from '@/lib/db/rules';
 import { deleteTeam, listTeams } from '@/lib/db/teams';
@@ -16,7 +16,7 @@ import { countPendingChanges } from '@/lib/sync';
 import { buildPlayerDraft, seedGroup } from '@/test/logic/db/builders';
 import { startTemporaryServer, type TemporaryServer } from '@/test/support/temporaryServer';
 
-import { createAccount, syncAllDevices, type Device } from './device';
+import { createSyncedDevices, syncAllDevices, type Device } from './device';
 
 const MINUTE_MS = 60_000;
 
@@ -26,14 +26,6 @@ beforeAll(async () => {
   server = await startTemporaryServer();
 });
 afterAll(() => server.stop());
-
-async function createSyncedDevices(options?: Parameters<typeof seedGroup>[1]) {
-  const { api, devices } = await createAccount(server, 2);
-  const [phone, tablet] = devices;
-  const group = await seedGroup(phone.database, options);
-  await syncAllDevices(devices);
-  return { api, devices, phone, tablet, ...group };
-}
 
 type Fixture = Awaited<ReturnType<typeof createSyncedDevices>>;
 
@@ -48,7 +40,7 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   ['a new player', ({ phone, groupId }) => addPlayers(phone.database, groupId, [buildPlayerDraft('Di')])],
   ['points', ({ phone, teamIds }) => addPoints(phone.database, teamIds[0], 5, null)],
 ])('names a group purged elsewhere with %s unsynced, across a restart between push and pull', async (_name, edit) => {
-  const fixture = await createSyncedDevices();
+  const fixture = await createSyncedDevices(server);
   const { phone, tablet, groupId } = fixture;
   await edit(fixture);
   await deleteGroupForever(tablet, groupId);
@@ -62,7 +54,7 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
 });
 
 it('purges a fully synced group from every device without a notice', async () => {
-  const { devices, phone, tablet, groupId } = await createSyncedDevices();
+  const { devices, phone, tablet, groupId } = await createSyncedDevices(server);
 
   await deleteGroupForever(tablet, groupId);
   await phone.runSync();
@@ -74,7 +66,7 @@ it('purges a fully synced group from every device without a notice', async () =>
 });
 
 it('brings a group back with its content when a purge arrives after a restore', async () => {
-  const { devices, phone, tablet, groupId } = await createSyncedDevices();
+  const { devices, phone, tablet, groupId } = await createSyncedDevices(server);
   await deleteGroup(phone.database, groupId);
   await syncAllDevices(devices);
   await purgeGroup(phone.database, groupId);
@@ -88,7 +80,7 @@ it('brings a group back with its content when a purge arrives after a restore', 
 });
 
 it("learns a deleted group's purge date from the server", async () => {
-  const { phone, groupId } = await createSyncedDevices();
+  const { phone, groupId } = await createSyncedDevices(server);
   await deleteGroup(phone.database, groupId);
 
   await phone.runSync();
@@ -97,7 +89,7 @@ it("learns a deleted group's purge date from the server", async () => {
 });
 
 it('lets the later of two concurrent line-ups decide every assignment, with one Red team', async () => {
-  const { phone, tablet, groupId, playerIds } = await createSyncedDevices({ teamCount: 0 });
+  const { phone, tablet, groupId, playerIds } = await createSyncedDevices(server, { teamCount: 0 });
   const [ada, ben, cy] = playerIds;
   await applyLineup(phone.database, groupId, { playerIdsByTeam: [[ada], [ben], [cy]], teamNameStyle: 'colours' });
   tablet.environment.clockSkewMs = MINUTE_MS;
@@ -113,7 +105,7 @@ it('lets the later of two concurrent line-ups decide every assignment, with one 
 });
 
 it('keeps a team deleted elsewhere visible with the points given to it offline', async () => {
-  const { devices, phone, tablet, groupId, teamIds } = await createSyncedDevices({ teamCount: 1 });
+  const { devices, phone, tablet, groupId, teamIds } = await createSyncedDevices(server, { teamCount: 1 });
   await addPoints(tablet.database, teamIds[0], 100, null);
   await deleteTeam(tablet.database, teamIds[0]);
   await addPoints(phone.database, teamIds[0], 5, null);
@@ -124,7 +116,7 @@ it('keeps a team deleted elsewhere visible with the points given to it offline',
 });
 
 it('counts an entry once when its push is repeated after a lost reply', async () => {
-  const { devices, phone, tablet, teamIds } = await createSyncedDevices();
+  const { devices, phone, tablet, teamIds } = await createSyncedDevices(server);
   await addPoints(phone.database, teamIds[0], 5, null);
 
   await phone.runSync({ pushFault: 'lostReply' });
@@ -134,7 +126,7 @@ it('counts an entry once when its push is repeated after a lost reply', async ()
 });
 
 it('keeps one rule for a pair that two devices created concurrently', async () => {
-  const { devices, phone, tablet, groupId, playerIds } = await createSyncedDevices();
+  const { devices, phone, tablet, groupId, playerIds } = await createSyncedDevices(server);
   await setRules(phone.database, groupId, [playerIds[0], playerIds[1]], 'apart');
   await setRules(tablet.database, groupId, [playerIds[1], playerIds[0]], 'together');
 
@@ -144,7 +136,7 @@ it('keeps one rule for a pair that two devices created concurrently', async () =
 });
 
 it('lets an edit overwrite a value that it has seen, even one stamped by a clock that is ahead', async () => {
-  const { devices, phone, tablet, groupId } = await createSyncedDevices();
+  const { devices, phone, tablet, groupId } = await createSyncedDevices(server);
   phone.environment.clockSkewMs = 60 * MINUTE_MS;
   await renameGroup(phone.database, groupId, 'Earlier');
   await syncAllDevices(devices);
@@ -157,7 +149,7 @@ it('lets an edit overwrite a value that it has seen, even one stamped by a clock
 });
 
 it('delivers the longest names across several pushes and pages, with the group on the last page', async () => {
-  const { devices, phone, tablet } = await createSyncedDevices();
+  const { devices, phone, tablet } = await createSyncedDevices(server);
   const { groupId } = await seedGroup(phone.database, { playerNames: Array(2500).fill('😀'.repeat(80)) });
   await renameGroup(phone.database, groupId, '😀'.repeat(60));
 
@@ -166,13 +158,18 @@ it('delivers the longest names across several pushes and pages, with the group o
   expect(await getGroup(tablet.database, groupId)).toMatchObject({ name: '😀'.repeat(60), playerCount: 2500 });
 });
 
-it('reports an ended session and keeps the pending changes', async () => {
-  const { api, phone, groupId } = await createSyncedDevices();
-  await api.signOut();
-  await renameGroup(phone.database, groupId, 'Year 8 PE');
+it('keeps the edits made during a pull of several pages, beside the pulled fields', async () => {
+  const playerNames = Array.from({ length: 1500 }, (_, index) => `Player ${index}`);
+  const { devices, phone, tablet, groupId, playerIds, teamIds } = await createSyncedDevices(server, { playerNames });
+  await applyLineup(tablet.database, groupId, { playerIdsByTeam: [playerIds], teamNameStyle: 'colours' });
+  await tablet.runSync();
 
-  await phone.runSync();
+  await phone.runSync({ beforeReply: () => setPlayersActive(phone.database, playerIds, false) });
+  await syncAllDevices(devices);
 
-  expect(phone.unauthorizedCount).toBe(1);
-  expect(await countPendingChanges(phone.database)).toBe(1);
+  for (const { database } of devices) {
+    expect(await listPlayers(database, groupId)).toMatchObject(
+      playerIds.map(() => ({ active: false, teamId: teamIds[0] })),
+    );
+  }
 });

@@ -5,6 +5,7 @@ import { createApiClient, type ApiClient } from '@/lib/api/client';
 import type { Change } from '@/lib/api/types';
 import { openLocalDatabase } from '@/lib/db/database';
 import { createSyncEngine, type SyncNotice, type SyncStatus } from '@/lib/sync';
+import { seedGroup } from '@/test/logic/db/builders';
 import { createSqlJsConnection } from '@/test/support/sqlJsConnection';
 import type { TemporaryServer } from '@/test/support/temporaryServer';
 
@@ -20,12 +21,13 @@ interface SyncConditions {
 export type Device = Awaited<ReturnType<typeof createDevice>>;
 
 /** Runs the app's database and sync engine behind a network and a clock that the test controls. */
-export async function createDevice(api: ApiClient, deviceIndex: number) {
+export async function createDevice(initialApi: ApiClient, deviceIndex: number) {
   const connection = await createSqlJsConnection();
   const environment = { isOnline: true, clockSkewMs: 0 };
   const attemptedPushes: Change[][] = [];
   const notices: SyncNotice[] = [];
   const statuses: SyncStatus[] = [];
+  let api = initialApi;
   let conditions: SyncConditions = {};
   let idCount = 0;
   let unauthorizedCount = 0;
@@ -80,6 +82,11 @@ export async function createDevice(api: ApiClient, deviceIndex: number) {
     async restartApp() {
       app = await launchApp();
     },
+    /** Opens the same database under a new session. */
+    async signIn(server: TemporaryServer, email: string) {
+      api = createApiClient({ baseUrl: server.url, token: (await server.signIn(email)).token });
+      app = await launchApp();
+    },
   };
 }
 
@@ -89,10 +96,19 @@ export async function createAccount(server: TemporaryServer, deviceCount: number
   const { token, user } = await server.signIn(`organiser${accountCount++}@example.com`);
   const api = createApiClient({ baseUrl: server.url, token });
   const devices = await Promise.all(Array.from({ length: deviceCount }, (_, index) => createDevice(api, index)));
-  return { api, userId: user.id, devices };
+  return { api, userId: user.id, email: user.email, devices };
 }
 
 /** The first round delivers every pending change to the server, and the second to every device. */
 export async function syncAllDevices(devices: Device[]) {
   for (let round = 0; round < 2; round++) await Promise.all(devices.map((device) => device.runSync()));
+}
+
+/** Returns two devices that hold the same group. */
+export async function createSyncedDevices(server: TemporaryServer, options?: Parameters<typeof seedGroup>[1]) {
+  const account = await createAccount(server, 2);
+  const [phone, tablet] = account.devices;
+  const group = await seedGroup(phone.database, options);
+  await syncAllDevices(account.devices);
+  return { ...account, ...group, phone, tablet };
 }
