@@ -12,7 +12,6 @@ import { addPlayers, listPlayers, setPlayersActive, updatePlayer } from '@/lib/d
 import { addPoints, listPointEntries } from '@/lib/db/pointEntries';
 import { listRules, setRules } from '@/lib/db/rules';
 import { deleteTeam, listTeams } from '@/lib/db/teams';
-import { countPendingChanges } from '@/lib/sync';
 import { buildPlayerDraft, seedGroup } from '@/test/logic/db/builders';
 import { startTemporaryServer, type TemporaryServer } from '@/test/support/temporaryServer';
 
