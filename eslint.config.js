@@ -82,5 +82,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructured parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

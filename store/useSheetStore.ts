@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** `sheetKey` changes with every opening, so a sheet never inherits the state of the previous one. */
@@ -9,6 +10,8 @@ export const useSheetStore = create<{ sheet: ReactElement | null; sheetKey: numb
 
 /** Shows `sheet` above the navigator, replacing the open sheet if there is one. */
 export function openSheet(sheet: ReactElement): void {
+  // Otherwise typing would continue in a field behind the sheet.
+  Keyboard.dismiss();
   useSheetStore.setState(({ sheetKey }) => ({ sheet, sheetKey: sheetKey + 1 }));
 }
 

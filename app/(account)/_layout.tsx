@@ -45,6 +45,8 @@ function AccountNavigator(): ReactElement {
       <SheetHost>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />
+          {/* Swiping back starts only at the edge, so that it does not compete with dragging a chip. */}
+          <Stack.Screen name="groups/[groupId]" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="timer" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </SheetHost>

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
 import { EndSoundRow } from '@/components/activity/EndSoundRow';
@@ -7,6 +6,7 @@ import { DeletePresetButton, TimerPresets } from '@/components/activity/TimerPre
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -26,7 +26,6 @@ const mainActions = {
 export default function TimerScreen(): ReactElement {
   const { mode, phase } = useTimerStore();
   const { labelKey, ...mainAction } = mainActions[phase];
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const countdownSettings = (
     <>
@@ -37,6 +36,7 @@ export default function TimerScreen(): ReactElement {
 
   return (
     <Screen hidesBanner>
+      <KeepAwake />
       <Header
         title={translate('timer.title')}
         backIcon="chevron-down"

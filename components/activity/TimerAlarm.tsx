@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { getRemainingMs } from '@/lib/activity/timer';
 import { runAction } from '@/lib/hooks/useAction';
 import { useIsAppInForeground } from '@/lib/hooks/useIsAppInForeground';
@@ -52,6 +53,8 @@ export function TimerAlarm(): ReactElement | null {
     if (!isInForeground) stopSound();
   }, [isInForeground, stopSound]);
 
+  // A phone that locked itself during the countdown would not sound the alarm.
+  if (timer.phase === 'running') return <KeepAwake />;
   return isFlashing && timer.phase === 'finished' ? <Flash /> : null;
 }
 

@@ -11,6 +11,7 @@ import { Fill, Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { calculateTeamCount, calculateTeamSizes, type TeamCountError } from '@/lib/generator/teamCount';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
 import { translate } from '@/lib/i18n';
@@ -45,6 +46,10 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
   const sizes = preview
     ? countTeamSizes(preview)
     : calculateTeamSizes(activePlayerCount, calculateTeamCount(settings, activePlayerCount));
+  const outcome = error
+    ? translate(`generate.errors.${error}`, { max: MAX_TEAM_COUNT, active: activePlayerCount })
+    : describeTeamSizes(sizes);
+  useAnnouncement(outcome);
 
   return (
     <>
@@ -77,20 +82,15 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
               style={styles.input}
             />
             {!error && (
-              <Text aria-live="polite" variant="caption" color="textSecondary" isCentered>
-                {describeTeamSizes(sizes)}
+              <Text variant="caption" color="textSecondary" isCentered>
+                {outcome}
               </Text>
             )}
           </Fill>
           <IconButton isFilled icon="add" label={translate('generate.increase')} onPress={() => setValue(value + 1)} />
         </Row>
       </Card>
-      {error && (
-        <Banner
-          tone="error"
-          message={translate(`generate.errors.${error}`, { max: MAX_TEAM_COUNT, active: activePlayerCount })}
-        />
-      )}
+      {error && <Banner tone="error" message={outcome} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +14,7 @@ type Props = { courseId: string; onConnect: () => unknown; onChangeCourse: () =>
 
 export function StudentList({ courseId, onConnect, onChangeCourse }: Props): ReactElement {
   const { data: students, error, refetch } = useStudents(courseId);
-  useAndroidBackButton(onChangeCourse);
+  useAndroidBackButton(onChangeCourse, useIsFocused());
 
   if (error) return <ClassroomFailure error={error} onConnect={onConnect} onRetry={refetch} />;
   if (!students) return <Skeleton />;

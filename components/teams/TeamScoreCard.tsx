@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { validateOptionalText } from '@/lib/forms';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
 import { translate } from '@/lib/i18n';
@@ -28,6 +29,8 @@ export function TeamScoreCard({ team }: { team: TeamWithPoints }): ReactElement 
   const reasonError = validateOptionalText(reason, MAX_REASON_LENGTH);
 
   const standing = describeStanding(getStanding(team, teams));
+  const scoreLabel = `${translate('common.pointCount', { count: team.points })}, ${standing}`;
+  useAnnouncement(scoreLabel);
 
   async function submitPoints(delta: number, entryReason: string): Promise<void> {
     if (validateOptionalText(entryReason, MAX_REASON_LENGTH)) return;
@@ -38,12 +41,7 @@ export function TeamScoreCard({ team }: { team: TeamWithPoints }): ReactElement 
   return (
     <>
       <View style={[styles.card, { backgroundColor: team.colour }]}>
-        <View
-          accessible
-          role="status"
-          aria-live="polite"
-          aria-label={`${translate('common.pointCount', { count: team.points })}, ${standing}`}
-        >
+        <View accessible role="status" aria-label={scoreLabel}>
           <Score
             value={team.points}
             color="onFill"

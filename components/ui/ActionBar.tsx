@@ -33,7 +33,7 @@ export function ActionBar({ children, hint, above, below, overlay }: Props): Rea
       >
         {above}
         {hint ? (
-          <Text aria-live="polite" variant="caption" color="textSecondary" isCentered>
+          <Text variant="caption" color="textSecondary" isCentered>
             {hint}
           </Text>
         ) : null}

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: spacing.xs },
+  // With `flexShrink` as well, Yoga would ignore the basis and never wrap the buttons.
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: spacing.md },
 });

@@ -60,6 +60,7 @@ const useStyles = createThemedStyles((palette) => ({
   },
   primary: { flexGrow: 3, backgroundColor: palette.accent },
   floating: {
+    flexGrow: 0,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,

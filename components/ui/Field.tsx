@@ -1,14 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { spacing } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text role="alert" variant="control" color="danger">

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/lib/theme/tokens';
 
@@ -18,6 +19,10 @@ export function useColumns(minColumnWidth: number, gap: number, maxColumnCount =
   return { columnCount, columnWidth: width / columnCount - gap };
 }
 
+function renderKeyboardAwareScrollView(scrollViewProps: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={spacing.lg} {...scrollViewProps} />;
+}
+
 type Props<Item> = {
   items: Item[];
   renderItem: (item: Item, index: number) => ReactElement;
@@ -28,6 +33,8 @@ type Props<Item> = {
   header?: ReactNode;
   emptyState?: ReactElement;
   onEndReached?: () => void;
+  /** Scrolls a focused field clear of the keyboard, for a header whose field is not at the top. */
+  isKeyboardAware?: boolean;
 };
 
 /** A recycling list that gains columns as the window widens. */
@@ -41,6 +48,7 @@ export function GridList<Item extends { id: string }>(props: Props<Item>): React
     header,
     emptyState,
     onEndReached,
+    isKeyboardAware,
   } = props;
   const { columnCount } = useColumns(minColumnWidth, gap, maxColumnCount);
   const cellStyle = { flexGrow: 1, paddingHorizontal: gap / 2, paddingBottom: gap };
@@ -56,6 +64,7 @@ export function GridList<Item extends { id: string }>(props: Props<Item>): React
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       contentContainerStyle={{ paddingHorizontal: spacing.screenMargin - gap / 2, paddingBottom: LIST_BOTTOM_PADDING }}
+      renderScrollComponent={isKeyboardAware ? renderKeyboardAwareScrollView : undefined}
       {...listDefaults}
     />
   );

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { translate } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
@@ -36,14 +37,13 @@ export function Sheet({ title, children, hasUnsavedInput }: Props): ReactElement
   }
 
   useAndroidBackButton(requestDismissal);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={requestDismissal}
       style={StyleSheet.absoluteFill}

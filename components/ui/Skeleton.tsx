@@ -15,7 +15,7 @@ const ROW_COUNT = 4;
 export function Skeleton({ hasTallRows, message }: { hasTallRows?: boolean; message?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={message ?? translate('common.loading')} style={styles.container}>
+    <View accessible role="progressbar" aria-label={message ?? translate('common.loading')} style={styles.container}>
       {message !== undefined && <Spinner message={message} />}
       {range(ROW_COUNT).map((index) => (
         <View key={index} style={[styles.row, hasTallRows && styles.tallRow, { opacity: 1 - index / ROW_COUNT }]} />

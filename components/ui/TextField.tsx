@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing, typography } from '@/lib/theme/tokens';
 
 import { Field } from './Field';
-import { Input, type InputProps } from './Input';
+import { Input } from './Input';
 
-type Props = InputProps & {
+type Props = TextInputProps & {
   label: string;
   error?: string | null;
   /** Shows the number pad and large digits. */

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 /** Lets the last row scroll clear of a toast or a floating button. */
 export const LIST_BOTTOM_PADDING = 88;
 
@@ -8,5 +10,6 @@ export const listDefaults = {
   // Fills the viewport in one or two layout passes instead of five.
   overrideProps: { initialDrawBatchSize: 10 },
   keyboardShouldPersistTaps: 'handled',
+  onScrollBeginDrag: () => Keyboard.dismiss(),
   tabIndex: 0,
 } as const;

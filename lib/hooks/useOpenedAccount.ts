@@ -9,7 +9,7 @@ import { openLocalDatabase } from '@/lib/db/database';
 import type { Services } from '@/lib/services/types';
 import { createSyncEngine } from '@/lib/sync';
 import { resetAccountStores } from '@/store/resetAccountStores';
-import { expireSession } from '@/store/useSessionStore';
+import { expireSession, useSessionStore } from '@/store/useSessionStore';
 import { addSyncNotice, setSyncStatus } from '@/store/useSyncStore';
 
 import type { Account } from './useAccount';
@@ -41,7 +41,6 @@ async function openAccount(services: Services, { user, token }: Session): Promis
 async function closeAccount({ syncEngine, queryClient, database }: Account): Promise<void> {
   await syncEngine.stop();
   queryClient.clear();
-  resetAccountStores();
   await database.close();
 }
 
@@ -57,7 +56,11 @@ export function useOpenedAccount(session: Session | null): Account | null {
       (error: unknown) => ({ account: undefined, error }),
     );
     void opening.then(setResult);
-    return () => void opening.then(({ account }) => account && closeAccount(account));
+    return () => {
+      // Android also remounts the app when its text size changes, and a running timer must survive that.
+      if (useSessionStore.getState().session === null) resetAccountStores();
+      void opening.then(({ account }) => account && closeAccount(account));
+    };
   }, [services, session]);
 
   if (result.error) throw result.error;

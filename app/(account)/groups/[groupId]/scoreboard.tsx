@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -9,6 +8,7 @@ import { SyncButton } from '@/components/sync/SyncButton';
 import { PlayerTeamList } from '@/components/teams/PlayerTeamList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -22,10 +22,10 @@ export default function ScoreboardScreen(): ReactElement {
   const { group, teams } = useGroupContent();
   const { width, height } = useWindowDimensions();
   const [view, setView] = useState<(typeof views)[number]>('scores');
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Screen hidesBanner>
+      <KeepAwake />
       <TimerBanner fontSize={Math.min(width, height) / 10} />
       <Header
         title={group.name}

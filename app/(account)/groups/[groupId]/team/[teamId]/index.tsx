@@ -37,6 +37,7 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
       <TeamHeader team={team} />
       <ScreenBody isNarrow>
         <GridList
+          isKeyboardAware
           items={entries}
           gap={0}
           header={
