@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { buildGoToGroupsAction } from '@/components/groups/navigationActions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/lib/i18n';
@@ -12,7 +12,7 @@ export default function NotFoundScreen(): ReactElement {
         icon="flag-outline"
         title={translate('errors.notFoundTitle')}
         message={translate('errors.notFoundMessage')}
-        action={{ label: translate('errors.goToGroups'), onPress: () => router.dismissTo('/') }}
+        action={buildGoToGroupsAction()}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppearanceProvider } from '@/components/AppearanceProvider';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useToastTimeout } from '@/components/ui/ToastOutlet';
@@ -36,6 +37,7 @@ export default function RootLayout(): ReactElement | null {
               <Stack.Screen name="sign-in" />
             </Stack.Protected>
           </Stack>
+          <DoubleTapGuard />
         </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { tours } from './scenes';
+import { sceneSequences } from './scenes';
 import { expect, test } from './support/fixtures';
 
 const SETTLE_MS = 300;
@@ -15,9 +15,9 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-for (const [tourName, runTour] of Object.entries(tours)) {
-  test(`axe finds no serious violation on the ${tourName} screens`, async ({ device, page }) => {
-    await runTour(device, async (sceneName) => {
+for (const [sequenceName, runSequence] of Object.entries(sceneSequences)) {
+  test(`axe finds no serious violation on the ${sequenceName} screens`, async ({ device, page }) => {
+    await runSequence(device, async (sceneName) => {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_MS);

@@ -33,6 +33,17 @@ test('twenty fast taps on a badge give twenty points', async ({ device }) => {
   await expect(device.getByRole('group', /^\+1, .* total 20$/)).toBeVisible();
 });
 
+test('a double tap on Done does not reach the Apply button that replaces it', async ({ device }) => {
+  await device.signIn(rosterGroup);
+  await device.pressButton('Make teams for Quiz night');
+  await device.pressButton(/24 of 24 playing/);
+
+  await device.getByRole('button', 'Done').dblclick();
+  await device.pressButton('Close');
+
+  await expect(device.getCard('Quiz night')).toContainText('0 teams');
+});
+
 test('a Classroom course of more than one page is imported through the server', async ({ device }) => {
   await device.openSeededGroup(emptyGroup);
 

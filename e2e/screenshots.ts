@@ -1,12 +1,12 @@
 import kebabCase from 'lodash/kebabCase';
 
-import { tours } from './scenes';
+import { sceneSequences } from './scenes';
 import { test } from './support/fixtures';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_MS = 400;
 
-// The default size comes last, because the tour continues at the size that is left.
+// The default size comes last, because the sequence continues at the size that is left.
 const viewports = {
   small: { width: 320, height: 568 },
   landscape: { width: 844, height: 390 },
@@ -17,16 +17,16 @@ const viewports = {
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ timeout: 600_000 });
 
-for (const [tourName, runTour] of Object.entries(tours)) {
-  test(`captures the ${tourName} screens`, async ({ device, page }) => {
-    await runTour(device, async (sceneName) => {
+for (const [sequenceName, runSequence] of Object.entries(sceneSequences)) {
+  test(`captures the ${sequenceName} screens`, async ({ device, page }) => {
+    await runSequence(device, async (sceneName) => {
       for (const [viewportName, viewport] of Object.entries(viewports)) {
         await page.setViewportSize(viewport);
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({
-            path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${kebabCase(`${tourName} ${sceneName}`)}.png`,
+            path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${kebabCase(`${sequenceName} ${sceneName}`)}.png`,
           });
         }
       }

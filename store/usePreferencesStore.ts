@@ -1,10 +1,7 @@
 import { create } from 'zustand';
 
 import { DEFAULT_END_SOUND_ID, type SoundId } from '@/lib/activity/sounds';
-import type { KeyValueStorage } from '@/lib/services/types';
 import type { GenerationSettings } from '@/lib/teams/generationSettings';
-
-const STORAGE_KEY = 'preferences';
 
 export const appearances = ['dark', 'light', 'system'] as const;
 
@@ -25,13 +22,4 @@ export const usePreferencesStore = create<Preferences>(() => ({
 
 export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferencesStore.setState(changes);
-}
-
-export async function restorePreferences(storage: KeyValueStorage): Promise<void> {
-  updatePreferences(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
-}
-
-/** Writes every later change to `storage`. Returns the function that stops doing so. */
-export function persistPreferences(storage: KeyValueStorage): () => void {
-  return usePreferencesStore.subscribe((preferences) => void storage.setItem(STORAGE_KEY, JSON.stringify(preferences)));
 }

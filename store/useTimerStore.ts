@@ -35,6 +35,6 @@ export function resetTimer(settings?: Partial<Pick<Timer, 'mode' | 'durationSeco
   const previousTimer = useTimerStore.getState();
   useTimerStore.setState({ ...settings, phase: 'idle', accumulatedMs: 0 });
   if (previousTimer.phase === 'running' || previousTimer.phase === 'paused') {
-    showToast({ message: translate('timer.replaced'), undo: () => useTimerStore.setState(previousTimer) });
+    showToast({ message: translate('timer.resetDone'), undo: () => useTimerStore.setState(previousTimer) });
   }
 }

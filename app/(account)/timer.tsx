@@ -55,7 +55,12 @@ export default function TimerScreen(): ReactElement {
         footer={
           <ActionBar above={mode === 'countdown' && countdownSettings}>
             {phase !== 'idle' && (
-              <Button variant="secondary" icon="refresh" label={translate('common.reset')} onPress={resetTimer} />
+              <Button
+                variant="secondary"
+                icon="refresh"
+                label={translate('common.reset')}
+                onPress={() => resetTimer()}
+              />
             )}
             <Button label={translate(labelKey)} {...mainAction} />
           </ActionBar>

@@ -21,7 +21,7 @@ import { resetTimer, useTimerStore } from '@/store/useTimerStore';
 export function DurationSheet({ isNewPreset = false }: { isNewPreset?: boolean }): ReactElement {
   const database = useDatabase();
   const presets = usePresets().data ?? [];
-  const durationSeconds = useTimerStore((timer) => timer.durationSeconds);
+  const { durationSeconds, phase } = useTimerStore();
   const endSoundId = usePreferencesStore((preferences) => preferences.endSoundId);
   const [minutesText, setMinutesText] = useState(String(Math.floor(durationSeconds / 60)));
   const [secondsText, setSecondsText] = useState(String(durationSeconds % 60));
@@ -35,7 +35,8 @@ export function DurationSheet({ isNewPreset = false }: { isNewPreset?: boolean }
     if (!isValid) return;
     const isSaved = presets.some((preset) => preset.seconds === seconds && preset.endSoundId === endSoundId);
     if (savesPreset && !isSaved) await addPreset(database, { mode: 'countdown', seconds, endSoundId });
-    resetTimer({ durationSeconds: seconds });
+    const isPresetForLater = isNewPreset && savesPreset && (phase === 'running' || phase === 'paused');
+    if (seconds !== durationSeconds && !isPresetForLater) resetTimer({ durationSeconds: seconds });
     closeSheet();
   });
 

@@ -14,9 +14,9 @@ import { setExcludesResults, usePickerStore } from '@/store/usePickerStore';
 
 import { PickerReel } from './PickerReel';
 
-export function PickerBody({ candidates }: { candidates: Candidate[] }): ReactElement {
-  const { spin, isSpinning, remainingCandidates, startSpin, resetPicker } = usePicker(candidates);
-  const excludesResults = usePickerStore((state) => state.excludesResults);
+export function PickerBody({ groupId, candidates }: { groupId: string; candidates: Candidate[] }): ReactElement {
+  const { spin, isSpinning, remainingCandidates, startSpin, resetPicker } = usePicker(groupId, candidates);
+  const excludesResults = usePickerStore((state) => state.excludesResultsByGroupId[groupId] ?? false);
   const result = isSpinning ? undefined : spin?.winner;
   const remainingCount = remainingCandidates.length;
   const idleLabelKey: MessageKey = result ? 'picker.pickAgain' : 'picker.pick';
@@ -27,7 +27,7 @@ export function PickerBody({ candidates }: { candidates: Candidate[] }): ReactEl
         <SwitchRow
           label={translate('picker.exclude')}
           isOn={excludesResults}
-          onChange={(isOn) => setExcludesResults(isOn, result?.id)}
+          onChange={(isOn) => setExcludesResults(groupId, isOn, result?.id)}
         />
       </Card>
       <SectionHeader

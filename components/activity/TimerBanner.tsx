@@ -43,7 +43,7 @@ export function TimerBanner({ fontSize = 26 }: { fontSize?: number }): ReactElem
         {phase === 'running' && <Icon name="chevron-forward" color="textSecondary" />}
       </Touchable>
       {phase !== 'running' && (
-        <IconButton icon="close" color="textSecondary" label={translate('timer.reset')} onPress={resetTimer} />
+        <IconButton icon="close" color="textSecondary" label={translate('timer.reset')} onPress={() => resetTimer()} />
       )}
     </Row>
   );

@@ -15,6 +15,9 @@ import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
 
 const BORDER_WIDTH = 1;
+const TITLE_CHARACTER_WIDTH = 10;
+/** Taken by the padding and the member count. */
+const TITLE_RESERVED_WIDTH = 64;
 
 type Props = { row: BoardRow; liftedPlayerId?: string; onPressPlayer: (player: Player) => void };
 
@@ -43,7 +46,12 @@ function SectionTitle({ section: { team, members, frame } }: { section: BoardSec
   const content = (
     <>
       <Fill>
-        <Text variant="cardTitle" color={color} numberOfLines={2} style={name.length > 10 && styles.longName}>
+        <Text
+          variant="cardTitle"
+          color={color}
+          numberOfLines={2}
+          style={name.length * TITLE_CHARACTER_WIDTH > frame.width - TITLE_RESERVED_WIDTH && styles.longName}
+        >
           {name}
         </Text>
       </Fill>

@@ -50,7 +50,7 @@ export function GenerateContent({ preview, isComputing, teamNameStyle, children 
             <>
               {!hasTwoPanes && settings}
               {(preview || isComputing) && <SectionHeader title={translate('generate.preview')} />}
-              {preview && <PreviewSummary evaluation={preview.evaluation} />}
+              {preview && <PreviewSummary {...preview} />}
               {isComputing && <Spinner message={translate('generate.computing')} />}
             </>
           }

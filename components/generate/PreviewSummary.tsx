@@ -16,7 +16,7 @@ import { spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
 
 /** Says which criteria the preview meets, and what can be done about pairs that it breaks. */
-export function PreviewSummary({ evaluation }: Pick<TeamPreview, 'evaluation'>): ReactElement {
+export function PreviewSummary({ evaluation, playerIdsByTeam }: TeamPreview): ReactElement {
   const { players, rules } = useGroupContent();
   const { settings, updateSettings } = useGenerationSettings();
   const { criteria, allowUnevenSizes } = settings;
@@ -29,6 +29,7 @@ export function PreviewSummary({ evaluation }: Pick<TeamPreview, 'evaluation'>):
     repeatedPairCount,
   } = evaluation;
   const hasRules = criteria.respectCompatibility && applicableRuleCount > 0;
+  const hasEmptyTeam = playerIdsByTeam.some((playerIds) => playerIds.length === 0);
   const canKeepTogether = !allowUnevenSizes && violatedRules.some((rule) => rule.kind === 'together');
   const isUnbalanced =
     (criteria.balanceGender && !isGenderBalanced) || (criteria.balanceStrength && !isStrengthBalanced);
@@ -76,7 +77,10 @@ export function PreviewSummary({ evaluation }: Pick<TeamPreview, 'evaluation'>):
         </Banner>
       )}
       {hasRules && allowUnevenSizes && (
-        <Banner tone="info" message={translate('generate.unevenSizes')}>
+        <Banner
+          tone={hasEmptyTeam ? 'warning' : 'info'}
+          message={translate(hasEmptyTeam ? 'generate.emptyTeams' : 'generate.unevenSizes')}
+        >
           <TextButton
             label={translate('generate.useEvenSizes')}
             onPress={() => updateSettings({ allowUnevenSizes: false })}

@@ -1,6 +1,6 @@
 import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -40,9 +40,13 @@ type Props = { activePlayerCount: number; error: TeamCountError | null; preview:
 export function TeamCountControl({ activePlayerCount, error, preview }: Props): ReactElement {
   const { settings, updateSettings } = useGenerationSettings();
   const { mode } = settings;
-  // 0 stands for an empty field.
+  // A cleared field is a step in typing a number, so it is not remembered.
+  const [isCleared, setIsCleared] = useState(false);
   const value = settings[mode];
-  const setValue = (nextValue: number): void => updateSettings({ [mode]: nextValue });
+  function setValue(nextValue: number): void {
+    setIsCleared(Number.isNaN(nextValue));
+    if (!Number.isNaN(nextValue)) updateSettings({ [mode]: nextValue });
+  }
   const sizes = preview
     ? countTeamSizes(preview)
     : calculateTeamSizes(activePlayerCount, calculateTeamCount(settings, activePlayerCount));
@@ -72,8 +76,9 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
           <Fill>
             <Input
               aria-label={translate(`generate.modes.${mode}`)}
-              value={value === 0 ? '' : String(value)}
-              onChangeText={(text) => setValue(Number(text.replace(/\D/g, '')))}
+              value={isCleared ? '' : String(value)}
+              onChangeText={(text) => setValue(parseInt(text.replace(/\D/g, ''), 10))}
+              onBlur={() => setIsCleared(false)}
               inputMode="numeric"
               returnKeyType="done"
               maxLength={4}

@@ -28,15 +28,15 @@ export function useApplyLineup(): (lineup: Lineup) => Promise<void> {
       teamCount: playerIdsByTeam.length,
       teamNameStyle,
     });
-    const losses = plan.removedTeams
-      .filter((team) => team.points !== 0)
+    const removedTeamLabels = plan.removedTeams
+      .filter((team) => team.hasEntries)
       .map((team) => `${team.name} (${translate('common.pointCount', { count: team.points })})`);
-    if (losses.length === 0) return commitLineup(lineup);
+    if (removedTeamLabels.length === 0) return commitLineup(lineup);
 
     openSheet(
       <ConfirmSheet
         title={translate('generate.removeTeamsTitle')}
-        message={translate('generate.removeTeamsMessage', { teams: losses.join(', ') })}
+        message={translate('generate.removeTeamsMessage', { teams: removedTeamLabels.join(', ') })}
         confirmLabel={translate('generate.removeTeamsConfirm')}
         onConfirm={() => commitLineup(lineup)}
       />,

@@ -26,13 +26,19 @@ export function ImportReportBanner({ groupId }: { groupId: string }): ReactEleme
   const report = useImportStore((state) => state.report);
   if (report?.groupId !== groupId) return null;
 
-  const { addedCount, skippedRows } = report;
+  const { addedCount, skippedRows, undo } = report;
+
+  function undoImport(): Promise<void> {
+    setImportReport(null);
+    return undo();
+  }
   const message = `${translate('import.addedCount', { count: addedCount })}, ${translate('import.skippedCount', { count: skippedRows.length })}`;
   return (
     <Banner tone="success" message={message} onDismiss={() => setImportReport(null)} style={styles.banner}>
       {skippedRows.length > 0 && (
         <TextButton label={translate('import.seeSkipped')} onPress={() => showSkippedRows(skippedRows)} />
       )}
+      <TextButton label={translate('common.undo')} onPress={undoImport} />
     </Banner>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -13,6 +13,7 @@ import { useNameSearch } from '@/lib/hooks/useNameSearch';
 import { translate } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { spacing } from '@/lib/theme/tokens';
+import { useImportStore } from '@/store/useImportStore';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
 
 import { ActiveCountHeader } from './ActiveCountHeader';
@@ -22,6 +23,15 @@ export function PlayerList(): ReactElement {
   const { group, players, rules } = useGroupContent();
   const { query, setQuery, matches } = useNameSearch(players);
   const hidesDetails = usePreferencesStore((preferences) => preferences.hidesPlayerDetails);
+
+  // A search left from before an import would hide the players that it added.
+  useEffect(
+    () =>
+      useImportStore.subscribe(({ report }, previous) => {
+        if (report && report !== previous.report) setQuery('');
+      }),
+    [setQuery],
+  );
 
   const header = (
     <>

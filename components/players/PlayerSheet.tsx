@@ -49,7 +49,7 @@ export function PlayerSheet({ groupId, player }: { groupId: string; player?: Pla
   });
 
   return (
-    <Sheet title={translate(player ? 'players.edit' : 'players.add')} hasUnsavedInput={nameField.isDirty}>
+    <Sheet title={translate(player ? 'players.edit' : 'players.addTitle')} hasUnsavedInput={nameField.isDirty}>
       <SheetContent
         buttons={
           <>

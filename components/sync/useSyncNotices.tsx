@@ -17,10 +17,16 @@ function describeNotice(notice: SyncNotice): string {
   return `${summary} ${translate('sync.affectedNames', { names: formatNameList(notice.names, MAX_LISTED_NAMES) })}`;
 }
 
-function NoticeSheet({ notices }: { notices: SyncNotice[] }): ReactElement {
+function dismissNotices(): void {
+  clearSyncNotices();
+  closeSheet();
+}
+
+function NoticeSheet(): ReactElement {
+  const notices = useSyncStore((store) => store.notices);
   return (
-    <Sheet title={translate('sync.noticeTitle')}>
-      <SheetContent buttons={<Button label={translate('common.ok')} onPress={closeSheet} />}>
+    <Sheet title={translate('sync.noticeTitle')} onDismiss={dismissNotices}>
+      <SheetContent buttons={<Button label={translate('common.ok')} onPress={dismissNotices} />}>
         {notices.map((notice, index) => (
           <Banner key={index} tone="warning" message={describeNotice(notice)} />
         ))}
@@ -35,8 +41,6 @@ export function useSyncNotices(): void {
   const isSheetOpen = useIsSheetOpen();
 
   useEffect(() => {
-    if (notices.length === 0 || isSheetOpen) return;
-    openSheet(<NoticeSheet notices={notices} />);
-    clearSyncNotices();
+    if (notices.length > 0 && !isSheetOpen) openSheet(<NoticeSheet />);
   }, [notices, isSheetOpen]);
 }

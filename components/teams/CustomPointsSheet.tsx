@@ -38,7 +38,7 @@ export function CustomPointsSheet({ initialReason, onSubmit }: Props): ReactElem
   });
 
   return (
-    <Sheet title={translate('points.customTitle')} hasUnsavedInput={reason !== initialReason}>
+    <Sheet title={translate('points.customTitle')} hasUnsavedInput={amountText !== '' || reason !== initialReason}>
       <SheetContent buttons={<Button label={translate(`points.${operation}Submit`)} onPress={submission.run} />}>
         <SegmentedControl
           label={translate('points.signLabel')}

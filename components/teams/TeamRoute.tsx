@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { buildGoToTabAction } from '@/components/groups/navigationActions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
-import { getGroupPath } from '@/lib/routes';
 
 /** The screen of a route with a `teamId` parameter. It renders `children` for as long as that team exists. */
 export function TeamRoute({ children }: { children: (team: TeamWithPoints) => ReactElement }): ReactElement {
@@ -22,10 +22,7 @@ export function TeamRoute({ children }: { children: (team: TeamWithPoints) => Re
           icon="shirt-outline"
           title={translate('errors.teamMissingTitle')}
           message={translate('errors.teamMissingMessage')}
-          action={{
-            label: translate('errors.goToTeams'),
-            onPress: () => router.dismissTo(getGroupPath(group.id, 'teams')),
-          }}
+          action={buildGoToTabAction(group.id, 'teams')}
         />
       )}
     </Screen>

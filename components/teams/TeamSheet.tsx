@@ -16,7 +16,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useNameField } from '@/lib/hooks/useNameField';
 import { translate } from '@/lib/i18n';
 import { MAX_TEAM_NAME_LENGTH } from '@/lib/limits';
-import { teamColourNames, teamColours } from '@/lib/theme/teamColours';
+import { teamColourNames, teamColours, type TeamColourName } from '@/lib/theme/teamColours';
 import { iconSizes, radii, sizes } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
 
@@ -27,6 +27,13 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
   const deletion = useAction(onDelete);
   // Six swatches a row, or four where six would be narrower than a touch target.
   const swatchBasis = useWindowDimensions().width < 360 ? '20%' : '14%';
+
+  /** A team that is named after a colour takes the new colour's name. */
+  function selectColour(colourName: TeamColourName): void {
+    const isNamedAfterColour = teamColourNames.some((name) => translate(`colours.${name}`) === nameField.name);
+    if (isNamedAfterColour) nameField.setName(translate(`colours.${colourName}`));
+    setColour(teamColours[colourName]);
+  }
 
   const submission = useAction(async () => {
     if (!nameField.validate()) return;
@@ -60,7 +67,7 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
                 role="radio"
                 aria-label={translate(`colours.${name}`)}
                 aria-checked={teamColours[name] === colour}
-                onPress={() => setColour(teamColours[name])}
+                onPress={() => selectColour(name)}
                 style={[styles.swatch, { backgroundColor: teamColours[name], flexBasis: swatchBasis }]}
               >
                 {teamColours[name] === colour && <Icon name="checkmark" size={iconSizes.lg} color="onFill" />}

@@ -24,7 +24,7 @@ export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElemen
   const isInSideBar = useIsShortWindow();
   const isAtLimit = teams.length >= MAX_TEAM_COUNT;
 
-  const addition = useAction(async () => {
+  const addTeamAction = useAction(async () => {
     await addTeam(database, group.id);
     showToast({ message: translate('teams.added') });
   });
@@ -58,7 +58,7 @@ export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElemen
         icon="add"
         label={translate('teams.add')}
         disabled={isAtLimit}
-        onPress={addition.run}
+        onPress={addTeamAction.run}
       />
       <Button
         icon="shuffle"
@@ -78,7 +78,7 @@ function ToolButton({ icon, label, path }: { icon: IconName; label: string; path
       style={[styles.tool, isInSideBar && styles.sideBarTool]}
     >
       <Icon name={icon} size={iconSizes.lg} />
-      <Text variant="toolLabel" color="textSecondary" isCentered>
+      <Text variant="toolLabel" color="textSecondary" isCentered style={styles.toolLabel}>
         {label}
       </Text>
     </Touchable>
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
     marginBottom: -spacing.xxs,
   },
+  // Wraps a two-word label, so that the tools stay about equally wide.
+  toolLabel: { maxWidth: 72 },
   sideBarTools: { flexWrap: 'wrap', gap: 0, marginHorizontal: 0 },
   sideBarTool: { flexBasis: '33%' },
   tool: {

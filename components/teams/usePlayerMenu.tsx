@@ -3,6 +3,7 @@ import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import type { Player } from '@/lib/api/types';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
+import { useTogglePlayerActive } from '@/lib/hooks/useOptimisticEdits';
 import { translate } from '@/lib/i18n';
 import { attachMembers, formatPlayerName, getTeamName } from '@/lib/teams/members';
 import { openSheet } from '@/store/useSheetStore';
@@ -11,6 +12,7 @@ import { openSheet } from '@/store/useSheetStore';
 export function usePlayerMenu(): (player: Player) => void {
   const { players, teams } = useGroupContent();
   const { movePlayer, swapPlayers } = useAssignments();
+  const toggleActive = useTogglePlayerActive();
 
   function openMoveSheet(player: Player): void {
     const teamItems = attachMembers(teams, players).map(({ id, name, colour, members }) => ({
@@ -65,6 +67,11 @@ export function usePlayerMenu(): (player: Player) => void {
         onPress: () => openSwapSheet(player, candidates),
       });
     }
+    items.push({
+      icon: player.active ? 'moon-outline' : 'checkmark-circle-outline',
+      label: translate(player.active ? 'attendance.markAway' : 'attendance.markHere'),
+      onPress: () => toggleActive(player),
+    });
     openSheet(<MenuSheet title={player.name} items={items} />);
   };
 }

@@ -8,6 +8,8 @@ import { sizes, spacing } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
 
+const scrollProps = { keyboardShouldPersistTaps: 'always', alwaysBounceVertical: false } as const;
+
 type Props = {
   /** Buttons, the main one last. */
   children: ReactNode;
@@ -24,14 +26,15 @@ export function ActionBar({ children, hint, above, below, overlay }: Props): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSideBar = useIsShortWindow();
+  const contentStyle = [styles.content, isSideBar && styles.sideContent];
   return (
-    <View style={[styles.bar, isSideBar && styles.sideBar, { paddingBottom: insets.bottom }]}>
-      <ScrollView
-        contentContainerStyle={[styles.content, isSideBar && styles.sideContent]}
-        keyboardShouldPersistTaps="always"
-        alwaysBounceVertical={false}
-      >
-        {above}
+    <View style={[styles.bar, isSideBar && styles.sideBar, { paddingBottom: insets.bottom + spacing.xxs }]}>
+      {above && (
+        <ScrollView style={styles.above} contentContainerStyle={contentStyle} {...scrollProps}>
+          {above}
+        </ScrollView>
+      )}
+      <ScrollView style={styles.main} contentContainerStyle={contentStyle} {...scrollProps}>
         {hint ? (
           <Text variant="caption" color="textSecondary" isCentered>
             {hint}
@@ -46,17 +49,33 @@ export function ActionBar({ children, hint, above, below, overlay }: Props): Rea
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  bar: { maxHeight: '60%', borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
-  sideBar: { width: sizes.sideBarWidth, maxHeight: '100%', borderTopWidth: 0, backgroundColor: palette.background },
+  bar: {
+    justifyContent: 'flex-end',
+    maxHeight: '60%',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  sideBar: {
+    width: sizes.sideBarWidth,
+    maxHeight: '100%',
+    paddingTop: 0,
+    borderTopWidth: 0,
+    backgroundColor: palette.background,
+  },
+  // When height is short, the controls above give way first, so that the buttons stay in view.
+  above: { flexGrow: 0, flexShrink: 1000 },
+  main: { flexGrow: 0, flexShrink: 1 },
   content: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxFormWidth,
     gap: spacing.xs,
     paddingHorizontal: spacing.screenMargin,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.xs,
   },
+  sideContent: { paddingLeft: 0 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   buttonColumn: { gap: spacing.xs },
-  sideContent: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 0, paddingLeft: 0 },
 }));

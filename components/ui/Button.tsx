@@ -5,6 +5,7 @@ import type { ColorToken } from '@/lib/theme/palettes';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { floatingShadow, radii, sizes, spacing } from '@/lib/theme/tokens';
 
+import { blockSecondTap } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +35,10 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, is
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => {
+        blockSecondTap();
+        return onPress();
+      }}
       style={[styles.button, styles[variant]]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={palette[color]} /> : icon && <Icon name={icon} color={color} />}

@@ -23,17 +23,18 @@ type Props = {
   children: ReactNode;
   /** Makes dismissal ask before discarding what was typed. */
   hasUnsavedInput?: boolean;
+  onDismiss?: () => void;
 };
 
 /** The frame of every bottom sheet. Pass it, or a component that renders it, to `openSheet`. */
-export function Sheet({ title, children, hasUnsavedInput }: Props): ReactElement {
+export function Sheet({ title, children, hasUnsavedInput, onDismiss = closeSheet }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestDismissal(): void {
     if (hasUnsavedInput) setIsConfirmingDiscard(true);
-    else closeSheet();
+    else onDismiss();
   }
 
   useAndroidBackButton(requestDismissal);
@@ -74,7 +75,7 @@ export function Sheet({ title, children, hasUnsavedInput }: Props): ReactElement
           </Row>
           {isConfirmingDiscard && (
             <Banner tone="warning" message={translate('common.discardQuestion')} style={styles.discardBanner}>
-              <TextButton label={translate('common.discard')} onPress={closeSheet} />
+              <TextButton label={translate('common.discard')} onPress={onDismiss} />
               <TextButton label={translate('common.keepEditing')} onPress={() => setIsConfirmingDiscard(false)} />
             </Banner>
           )}

@@ -14,7 +14,7 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
   cardTitle: 1.5,
   score: 1.5,
   button: 1.5,
-  toolLabel: 1.2,
+  toolLabel: 1.1,
 };
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...textProps }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import type { Tour } from './types';
+import type { SceneSequence } from './types';
 import { expect } from '../support/fixtures';
 import { edgeCaseGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 
@@ -6,7 +6,7 @@ function buildErrorReply(status, code) {
   return { status, json: { error: { code, message: code } }, headers: { 'access-control-allow-origin': '*' } };
 }
 
-export const accountScenes: Record<string, Tour> = {
+export const accountScenes: Record<string, SceneSequence> = {
   async signIn(device, inspectScene) {
     const { page } = device;
     await device.signInWithSystemTheme(lessonGroup);

@@ -1,7 +1,7 @@
-import type { Tour } from './types';
+import type { SceneSequence } from './types';
 import { LONG_PLAYER_NAME, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 
-export const activityScenes: Record<string, Tour> = {
+export const activityScenes: Record<string, SceneSequence> = {
   async picker(device, inspectScene) {
     await device.signInWithSystemTheme(lessonGroup, { name: 'Solo', teams: [{ members: [LONG_PLAYER_NAME] }] });
     await device.getCard(lessonGroup.name).click();

@@ -1,4 +1,4 @@
-import type { Tour } from './types';
+import type { SceneSequence } from './types';
 import {
   LONG_PLAYER_NAME,
   edgeCaseGroup,
@@ -9,7 +9,7 @@ import {
   twoTeamGroup,
 } from '../support/groups';
 
-export const groupScenes: Record<string, Tour> = {
+export const groupScenes: Record<string, SceneSequence> = {
   async newGroup(device, inspectScene) {
     await device.signInWithSystemTheme();
     await inspectScene('no-groups');

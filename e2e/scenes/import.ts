@@ -1,7 +1,7 @@
-import type { Tour } from './types';
+import type { SceneSequence } from './types';
 import { LONG_PLAYER_NAME, emptyGroup, lessonGroup } from '../support/groups';
 
-export const importScenes: Record<string, Tour> = {
+export const importScenes: Record<string, SceneSequence> = {
   async file(device, inspectScene) {
     await device.signInWithSystemTheme(emptyGroup);
     await device.getCard(emptyGroup.name).click();

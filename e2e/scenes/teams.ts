@@ -1,7 +1,7 @@
-import type { Tour } from './types';
+import type { SceneSequence } from './types';
 import { LONG_PLAYER_NAME, edgeCaseGroup, hundredTeamGroup, lessonGroup, twoTeamGroup } from '../support/groups';
 
-export const teamScenes: Record<string, Tour> = {
+export const teamScenes: Record<string, SceneSequence> = {
   async teams(device, inspectScene) {
     await device.signInWithSystemTheme(lessonGroup);
     await device.getCard(lessonGroup.name).click();

@@ -4,7 +4,7 @@ import type { Group, TeamNameStyle } from '@/lib/api/types';
 import { MAX_GROUP_NAME_LENGTH } from '@/lib/limits';
 
 import { buildDeletion, buildRestoration, type ChangeDraft } from './changes';
-import { selectJsonRows, type SqlParameters } from './connection';
+import { selectJsonRows } from './connection';
 import type { LocalDatabase, UndoAction } from './database';
 import { buildPlayerCreation, selectPlayers } from './players';
 import { requireRow } from './rows';
@@ -13,7 +13,6 @@ import { parseText } from './validation';
 
 export type GroupSummary = Group & {
   playerCount: number;
-  activePlayerCount: number;
   teamCount: number;
   teamColours: string[];
   /** The newest change, on any device, to the group or its players, teams, rules and points. */
@@ -37,15 +36,14 @@ const GROUP_SUMMARIES = `
     data,
     '$.lastChangedAt', lastChangedAt,
     '$.playerCount', (SELECT count(*) FROM players WHERE groupId = groups.id AND deletedAt IS NULL),
-    '$.activePlayerCount', (SELECT count(*) FROM players WHERE groupId = groups.id AND deletedAt IS NULL AND active),
     '$.teamCount', (SELECT count(*) FROM visibleTeams WHERE groupId = groups.id),
     '$.teamColours',
     json((SELECT json_group_array(data ->> 'colour' ORDER BY "order") FROM visibleTeams WHERE groupId = groups.id))
   ) AS data
   FROM (${GROUPS_WITH_LAST_CHANGE}) AS groups`;
 
-function querySummaries(database: LocalDatabase, clauses: string, parameters?: SqlParameters): Promise<GroupSummary[]> {
-  return database.runQuery((connection) => selectJsonRows(connection, `${GROUP_SUMMARIES} ${clauses}`, parameters));
+function querySummaries(database: LocalDatabase, clauses: string): Promise<GroupSummary[]> {
+  return database.runQuery((connection) => selectJsonRows(connection, `${GROUP_SUMMARIES} ${clauses}`));
 }
 
 export function listGroups(database: LocalDatabase): Promise<GroupSummary[]> {
@@ -58,8 +56,10 @@ export function listDeletedGroups(database: LocalDatabase): Promise<GroupSummary
 }
 
 /** Returns null if the group is absent or deleted. */
-export async function getGroup(database: LocalDatabase, id: string): Promise<GroupSummary | null> {
-  const [group] = await querySummaries(database, 'WHERE id = ? AND deletedAt IS NULL', [id]);
+export async function getGroup(database: LocalDatabase, id: string): Promise<Group | null> {
+  const [group] = await database.runQuery((connection) =>
+    selectJsonRows<Group>(connection, 'SELECT data FROM groups WHERE id = ? AND deletedAt IS NULL', [id]),
+  );
   return group ?? null;
 }
 

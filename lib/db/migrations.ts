@@ -22,12 +22,11 @@ const MIGRATIONS = [
     groupId TEXT AS (data ->> 'groupId') STORED,
     teamId TEXT AS (data ->> 'teamId') STORED,
     sortKey TEXT AS (data ->> 'sortKey') STORED,
-    active INTEGER AS (data ->> 'active') STORED,
     "order" INTEGER AS (data ->> 'order') STORED,
     updatedAt TEXT AS (data ->> 'updatedAt') STORED,
     deletedAt TEXT AS (data ->> 'deletedAt') STORED
   );
-  CREATE INDEX playersBySortKey ON players (groupId, deletedAt, sortKey, "order", id, active);
+  CREATE INDEX playersBySortKey ON players (groupId, deletedAt, sortKey, "order", id);
   CREATE INDEX playersByUpdate ON players (groupId, updatedAt);
 
   CREATE TABLE teams (

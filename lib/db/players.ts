@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 
-import type { Player } from '@/lib/api/types';
+import type { Player, Team } from '@/lib/api/types';
 import { MAX_PLAYER_NAME_LENGTH, MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 
 import { buildDeletion, pickChangedFields, type ChangeDraft } from './changes';
@@ -128,11 +128,12 @@ export function assignPlayers(database: LocalDatabase, assignments: PlayerAssign
   const teamIdByPlayerId = new Map(assignments.map(({ playerId, teamId }) => [playerId, teamId]));
   return database.commitChanges(async ({ connection }) => {
     const playersById = await selectRowsById(connection, 'player', [...teamIdByPlayerId.keys()]);
-    const teamsById = await selectRowsById(
+    const targetTeams = await selectJsonRows<Team>(
       connection,
-      'team',
-      assignments.flatMap(({ teamId }) => teamId ?? []),
+      'SELECT data FROM visibleTeams WHERE id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify([...teamIdByPlayerId.values()])],
     );
+    const teamsById = new Map(targetTeams.map((team) => [team.id, team]));
     return [...playersById.values()].flatMap((player) => {
       const teamId = teamIdByPlayerId.get(player.id) ?? null;
       if (teamId !== null && teamsById.get(teamId)?.groupId !== player.groupId) {

@@ -73,8 +73,8 @@ async function buildTeamRestorations(connection: SqlConnection, teamIds: string[
 }
 
 /** Deletes the team's newest entry, if it has one. */
-export async function undoLastEntry(database: LocalDatabase, teamId: string): Promise<void> {
-  await database.commitChanges(async ({ connection, now }) => {
+export function undoLastEntry(database: LocalDatabase, teamId: string): Promise<UndoAction> {
+  return database.commitChanges(async ({ connection, now }) => {
     const entries = await selectNewestEntries(connection, teamId, 1);
     const restorations = await buildTeamRestorations(connection, [teamId]);
     return [...restorations, ...entries.map(({ id }) => buildDeletion('pointEntry', id, now))];

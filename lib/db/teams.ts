@@ -15,16 +15,18 @@ import { buildEntryDeletions } from './pointEntries';
 import { requireRow } from './rows';
 import { parseColour, parseInteger, parseText } from './validation';
 
-export type TeamWithPoints = Team & { points: number };
+export type TeamWithPoints = Team & { points: number; hasEntries: boolean };
 
 export type PlannedTeam = Pick<Team, 'id' | 'name' | 'colour' | 'order'>;
 
 export function selectTeams(connection: SqlConnection, groupId: string): Promise<TeamWithPoints[]> {
   return selectJsonRows(
     connection,
-    `SELECT json_set(data, '$.points', (
-       SELECT coalesce(sum(delta), 0) FROM pointEntries WHERE teamId = visibleTeams.id AND deletedAt IS NULL
-     )) AS data
+    `SELECT (
+       SELECT json_set(
+         visibleTeams.data, '$.points', coalesce(sum(delta), 0), '$.hasEntries', json(iif(count(*), 'true', 'false'))
+       ) FROM pointEntries WHERE teamId = visibleTeams.id AND deletedAt IS NULL
+     ) AS data
      FROM visibleTeams WHERE groupId = ? ORDER BY "order"`,
     [groupId],
   );

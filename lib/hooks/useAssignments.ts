@@ -27,14 +27,14 @@ export function useAssignments(): AssignmentActions {
 
   async function commitAssignments(assignments: PlayerAssignment[], message: string): Promise<void> {
     const undo = await assignPlayers(assignments);
-    const brokenRules = difference(
+    const violatedRules = difference(
       findViolations(applyAssignments(players, assignments), rules),
       findViolations(players, rules),
     );
     // The pair is not named, because pupils may be looking at the screen.
-    if (brokenRules.length > 0)
+    if (violatedRules.length > 0)
       showToast({
-        message: translate('teams.brokenRules', { message, count: brokenRules.length }),
+        message: translate('teams.brokenRules', { message, count: violatedRules.length }),
         tone: 'warning',
         undo,
       });

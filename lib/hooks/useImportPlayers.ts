@@ -23,8 +23,8 @@ export function useImportPlayers(): (selection: ImportSelection, source: PlayerS
       ...player,
       source,
     }));
-    await addPlayers(database, groupId, drafts);
-    setImportReport({ groupId, addedCount: players.length, skippedRows });
+    const undo = await addPlayers(database, groupId, drafts);
+    setImportReport({ groupId, addedCount: players.length, skippedRows, undo });
     router.dismissTo(getGroupPath(groupId, 'players'));
   };
 }

@@ -7,6 +7,7 @@ import { addPoints } from '@/lib/db/pointEntries';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { playHaptic } from '@/lib/haptics';
 import { applyAssignments } from '@/lib/teams/members';
+import { hideToast } from '@/store/useToastStore';
 
 import { useAccount } from './useAccount';
 
@@ -27,6 +28,8 @@ export function useAddPoints(): (team: TeamWithPoints, delta: number, reason?: s
   const { database, queryClient } = useAccount();
   return ({ id, groupId }, delta, reason) => {
     playHaptic('point');
+    // An earlier action's Undo would cover the score buttons, and could remove the team that is scoring.
+    hideToast();
     return applyOptimistically(queryClient, {
       queryKey: ['teams', groupId],
       updateRows: (teams: TeamWithPoints[]) =>

@@ -15,7 +15,7 @@ type Picker = {
   resetPicker: () => void;
 };
 
-export function usePicker(candidates: Candidate[]): Picker {
+export function usePicker(groupId: string, candidates: Candidate[]): Picker {
   const excludedIds = usePickerStore((state) => state.excludedIds);
   const isMotionReduced = useReducedMotion();
   const [state, setState] = useState<{ spin: Spin; durationMs: number; isSpinning: boolean } | null>(null);
@@ -26,12 +26,12 @@ export function usePicker(candidates: Candidate[]): Picker {
     const { winner } = state.spin;
     const timeout = setTimeout(() => {
       setState({ ...state, isSpinning: false });
-      recordResult(winner.id);
+      recordResult(groupId, winner.id);
       playHaptic('pick');
       AccessibilityInfo.announceForAccessibility(translate('picker.announcement', { name: winner.name }));
     }, state.durationMs);
     return () => clearTimeout(timeout);
-  }, [state]);
+  }, [groupId, state]);
 
   function startSpin(): void {
     if (state?.isSpinning) return;

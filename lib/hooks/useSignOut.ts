@@ -1,5 +1,4 @@
 import { countPendingChanges } from '@/lib/sync';
-import { updatePreferences } from '@/store/usePreferencesStore';
 import { endSession } from '@/store/useSessionStore';
 
 import { useAccount } from './useAccount';
@@ -20,7 +19,6 @@ export function useSignOut(): SignOutActions {
   async function eraseLocalData(): Promise<void> {
     await database.eraseDatabase();
     deleteCachedFiles();
-    updatePreferences({ generationSettingsByGroupId: {} });
   }
 
   async function flushChanges(): Promise<number> {

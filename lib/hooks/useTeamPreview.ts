@@ -26,8 +26,12 @@ type PreviewState = {
   shuffleTeams: () => void;
 };
 
-/** The current team's id serves as one more key, so that the line-up being replaced counts as history too. */
-function toGeneratorPlayer({ id, gender, strength, previousTeamKeys, teamId }: Player): GeneratorPlayer {
+function buildGeneratorPlayer(
+  { id, gender, strength, previousTeamKeys, teamId }: Player,
+  needsHistory: boolean,
+): GeneratorPlayer {
+  if (!needsHistory) return { id, gender, strength };
+  // The current team's id serves as one more key, so that the line-up being replaced counts as history too.
   return { id, gender, strength, previousTeamKeys: teamId ? [...previousTeamKeys, teamId] : previousTeamKeys };
 }
 
@@ -53,7 +57,7 @@ export function useTeamPreview(
 
   // Compared by value: a sync replaces the rows, and must not reshuffle teams that the organiser is reading.
   const inputJson = JSON.stringify({
-    players: activePlayers.map(toGeneratorPlayer),
+    players: activePlayers.map((player) => buildGeneratorPlayer(player, criteria.avoidRepeatedPairs)),
     rules: rules.map(({ id, playerAId, playerBId, kind }) => ({ id, playerAId, playerBId, kind })),
     teamCount,
     criteria,

@@ -13,12 +13,12 @@ export type Standing = {
 
 export function getStanding({ points }: Scored, teams: Scored[]): Standing {
   const rank = teams.filter((team) => team.points > points).length + 1;
-  const levelTeamCount = teams.filter((team) => team.points === points).length;
+  const tiedTeamCount = teams.filter((team) => team.points === points).length;
   return {
     rank,
     teamCount: teams.length,
-    isTied: levelTeamCount > 1,
-    isLeader: rank === 1 && levelTeamCount < teams.length,
+    isTied: tiedTeamCount > 1,
+    isLeader: rank === 1 && tiedTeamCount < teams.length,
   };
 }
 

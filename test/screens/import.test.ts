@@ -28,6 +28,15 @@ async function pickFile(content: Buffer) {
   await pressControls(/^File, /);
 }
 
+it('removes the imported players on Undo', async () => {
+  await launchWithGroup('import');
+  await pickFile(readFixture('acceptance_check_2.csv'));
+
+  await pressControls('Add 23 players', 'Undo');
+
+  expect(getControl('Players 4')).toBeOnTheScreen();
+});
+
 describe('file import', () => {
   beforeEach(() => launchWithGroup('import', { players: ['Ada'] }));
 

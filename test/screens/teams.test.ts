@@ -10,6 +10,13 @@ function listAssignments() {
 }
 
 describe('Teams tab', () => {
+  it('offers to place an away player who is marked as here', async () => {
+    await launchWithGroup('teams', { teams: [['Ada'], ['Ben', 'Cy']], inactivePlayers: ['Dee'] });
+
+    await pressControls('List', /^Dee/, 'Mark as here', 'Add to teams');
+
+    expect(listAssignments()).toContain('Dee, Red');
+  });
   it.each([
     ['Badges', /^Red, .*Ada \(away\), Ben$/],
     ['Teams', 'Ada (away)'],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { backend, launchSignedIn, services } from '@/test/support/app';
+import { backend, launchSignedIn, restartApp, services } from '@/test/support/app';
 import { launchWithGroup } from '@/test/support/groups';
 import { advanceTime, enterText, getControl, pressControls, setAppState } from '@/test/support/interactions';
 
@@ -35,6 +35,20 @@ describe('10 s countdown', () => {
     await advanceTime(10_000);
 
     expect(services.sound.playSound).toHaveBeenCalledTimes(1);
+  });
+
+  it('is still running after the system has ended the app', async () => {
+    await advanceTime(3000);
+    await restartApp('/timer');
+
+    expect(screen.getByText('00:07')).toBeOnTheScreen();
+  });
+
+  it('keeps running when a preset is saved for later', async () => {
+    await pressControls('Add a preset');
+    await submitDuration(2, 0);
+
+    expect(getControl('Pause')).toBeOnTheScreen();
   });
 
   it('keeps counting in the background', async () => {

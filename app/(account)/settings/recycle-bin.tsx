@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { buildGoToGroupsAction } from '@/components/groups/navigationActions';
 import { DeletedGroupCard } from '@/components/settings/DeletedGroupCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GridList } from '@/components/ui/GridList';
@@ -28,11 +28,7 @@ export default function RecycleBinScreen(): ReactElement {
                 icon="trash-outline"
                 title={translate('recycleBin.emptyTitle')}
                 message={translate('recycleBin.emptyMessage')}
-                action={{
-                  label: translate('errors.goToGroups'),
-                  variant: 'secondary',
-                  onPress: () => router.dismissTo('/'),
-                }}
+                action={buildGoToGroupsAction()}
               />
             ) : (
               <GridList

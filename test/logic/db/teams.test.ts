@@ -1,6 +1,6 @@
 import { v5 } from 'uuid';
 
-import { assignPlayers, listPlayers } from '@/lib/db/players';
+import { assignPlayers, buildAssignment, listPlayers } from '@/lib/db/players';
 import { addPoints, resetPoints, undoLastEntry } from '@/lib/db/pointEntries';
 import { addTeam, deleteTeam, listTeams, updateTeam } from '@/lib/db/teams';
 
@@ -28,12 +28,20 @@ it("reuses a deleted team's order without its name, points or members", async ()
   await updateTeam(database, teamIds[0], { name: 'Lions' });
   await addPoints(database, teamIds[0], 5, null);
   await deleteTeam(database, teamIds[0]);
-  await assignPlayers(database, [{ playerId: playerIds[0], teamId: teamIds[0] }]);
+  // As another device would, before it has learnt of the deletion.
+  await database.commitChanges(() => [buildAssignment(playerIds[0], teamIds[0])]);
 
   await addTeam(database, groupId);
 
   expect(await listTeams(database, groupId)).toMatchObject([{ name: 'Red', points: 0 }, { name: 'Blue' }]);
   expect(await listPlayers(database, groupId)).toMatchObject([{ teamId: null }]);
+});
+
+it('refuses to move a player to a deleted team', async () => {
+  const { database, playerIds, teamIds } = await openSeededDatabase();
+  await deleteTeam(database, teamIds[0]);
+
+  await expect(assignPlayers(database, [{ playerId: playerIds[0], teamId: teamIds[0] }])).rejects.toThrow('teamId');
 });
 
 it('deletes a team that has points', async () => {

@@ -1,7 +1,8 @@
-import { Stack, router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 
 import { FocusedGroupContent } from '@/components/groups/FocusedGroupContent';
+import { buildGoToGroupsAction } from '@/components/groups/navigationActions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
@@ -10,12 +11,18 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useGroup, usePlayers, useRules, useTeams } from '@/lib/hooks/useDatabaseQueries';
 import { GroupContentContext } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
+import { closeSheet } from '@/store/useSheetStore';
 
 export default function GroupLayout(): ReactElement {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const queries = [useGroup(groupId), usePlayers(groupId), useTeams(groupId), useRules(groupId)] as const;
   const [{ data: group }, { data: players }, { data: teams }, { data: rules }] = queries;
   const failedQuery = queries.find((query) => query.isError);
+
+  useEffect(() => {
+    // A form that was open when another device deleted the group has nowhere to save.
+    if (group === null) closeSheet();
+  }, [group]);
 
   if (group && players && teams && rules) {
     return (
@@ -37,7 +44,7 @@ export default function GroupLayout(): ReactElement {
           icon="people-outline"
           title={translate('errors.groupMissingTitle')}
           message={translate('errors.groupMissingMessage')}
-          action={{ label: translate('errors.goToGroups'), onPress: () => router.dismissTo('/') }}
+          action={buildGoToGroupsAction()}
         />
       )}
       {!failedQuery && group !== null && <Skeleton />}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { GroupSummaryCard } from '@/components/groups/GroupSummaryCard';
+import { buildGoToTabAction } from '@/components/groups/navigationActions';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +16,6 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useExport, type ExportTarget } from '@/lib/hooks/useExport';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
-import { getGroupPath } from '@/lib/routes';
 
 const formats = [
   { id: 'pdf', icon: 'document-text-outline' },
@@ -40,10 +39,7 @@ export default function ExportScreen(): ReactElement {
           icon="share-outline"
           title={translate('export.emptyTitle')}
           message={translate('export.emptyMessage')}
-          action={{
-            label: translate('picker.goToPlayers'),
-            onPress: () => router.dismissTo(getGroupPath(group.id, 'players')),
-          }}
+          action={buildGoToTabAction(group.id, 'players')}
         />
       ) : (
         <ScreenBody

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { GenerateContent } from '@/components/generate/GenerateContent';
 import { GenerationOptions } from '@/components/generate/GenerationOptions';
 import { TeamCountControl } from '@/components/generate/TeamCountControl';
 import { useApplyLineup } from '@/components/generate/useApplyLineup';
+import { buildGoToTabAction } from '@/components/groups/navigationActions';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,7 +17,6 @@ import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useTeamPreview } from '@/lib/hooks/useTeamPreview';
 import { translate } from '@/lib/i18n';
-import { getGroupPath } from '@/lib/routes';
 
 export default function GenerateScreen(): ReactElement {
   const { group, players, rules } = useGroupContent();
@@ -31,7 +30,7 @@ export default function GenerateScreen(): ReactElement {
   const { preview, isCurrent, shuffleTeams } = useTeamPreview(activePlayers, rules, error ? null : teamCount, settings);
   const currentPreview = isCurrent ? preview : null;
 
-  const application = useAction(
+  const applyAction = useAction(
     () => currentPreview && applyLineup({ playerIdsByTeam: currentPreview.playerIdsByTeam, teamNameStyle }),
   );
 
@@ -43,10 +42,7 @@ export default function GenerateScreen(): ReactElement {
           icon="people-outline"
           title={translate('players.emptyTitle')}
           message={translate('players.emptyMessage')}
-          action={{
-            label: translate('picker.goToPlayers'),
-            onPress: () => router.dismissTo(getGroupPath(group.id, 'players')),
-          }}
+          action={buildGoToTabAction(group.id, 'players')}
         />
       ) : (
         <ScreenBody
@@ -62,8 +58,8 @@ export default function GenerateScreen(): ReactElement {
               <Button
                 label={translate('generate.apply')}
                 disabled={!preview}
-                isBusy={application.isRunning}
-                onPress={application.run}
+                isBusy={applyAction.isRunning}
+                onPress={applyAction.run}
               />
             </ActionBar>
           }

@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy';
 import type { ReactElement } from 'react';
 
 import { PickerBody } from '@/components/activity/PickerBody';
+import { buildGoToTabAction } from '@/components/groups/navigationActions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,6 @@ import type { Candidate } from '@/lib/activity/spin';
 import type { Player, Team } from '@/lib/api/types';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
-import { getGroupPath } from '@/lib/routes';
 
 const pickerKinds = ['team', 'player'] as const;
 
@@ -46,16 +46,13 @@ export default function PickerScreen(): ReactElement {
         }
       />
       {candidates.length > 0 ? (
-        <PickerBody key={kind} candidates={candidates} />
+        <PickerBody key={kind} groupId={group.id} candidates={candidates} />
       ) : (
         <EmptyState
           icon="dice-outline"
           title={translate(`picker.emptyTitles.${kind}`)}
           message={translate(`picker.emptyMessages.${kind}`)}
-          action={{
-            label: translate(kind === 'team' ? 'errors.goToTeams' : 'picker.goToPlayers'),
-            onPress: () => router.dismissTo(getGroupPath(group.id, `${kind}s`)),
-          }}
+          action={buildGoToTabAction(group.id, `${kind}s`)}
         />
       )}
     </Screen>

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ScoreboardTiles } from '@/components/activity/ScoreboardTiles';
 import { TimerBanner } from '@/components/activity/TimerBanner';
+import { buildGoToTabAction } from '@/components/groups/navigationActions';
 import { SyncButton } from '@/components/sync/SyncButton';
 import { PlayerTeamList } from '@/components/teams/PlayerTeamList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,6 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { translate } from '@/lib/i18n';
-import { getGroupPath } from '@/lib/routes';
 
 const views = ['scores', 'players'] as const;
 
@@ -49,10 +48,7 @@ export default function ScoreboardScreen(): ReactElement {
             icon="podium-outline"
             title={translate('teams.emptyTitle')}
             message={translate('picker.emptyMessages.team')}
-            action={{
-              label: translate('errors.goToTeams'),
-              onPress: () => router.dismissTo(getGroupPath(group.id, 'teams')),
-            }}
+            action={buildGoToTabAction(group.id, 'teams')}
           />
         )}
       </ScreenBody>

@@ -21,9 +21,10 @@ import { selectNewPlayers } from '@/lib/import/selectNewPlayers';
 import { setPastedText, useImportStore } from '@/store/useImportStore';
 
 export default function PasteImportScreen(): ReactElement {
-  const { players } = useGroupContent();
+  const { group, players } = useGroupContent();
   const importPlayers = useImportPlayers();
-  const text = useImportStore((state) => state.pastedText);
+  const text = useImportStore((state) => state.pastedTextByGroupId[group.id] ?? '');
+  const setText = (nextText: string): void => setPastedText(group.id, nextText);
 
   const names = attempt(() => parsePastedNames(text));
   const hasTooManyNames = names instanceof Error;
@@ -31,12 +32,12 @@ export default function PasteImportScreen(): ReactElement {
   const rows = selection.rowResults.map((row) => ({ ...row, id: String(row.rowIndex) }));
 
   async function appendClipboardText(): Promise<void> {
-    setPastedText([text, await getStringAsync()].filter(Boolean).join('\n'));
+    setText([text, await getStringAsync()].filter(Boolean).join('\n'));
   }
 
   async function importNames(): Promise<void> {
     await importPlayers(selection, 'manual');
-    setPastedText('');
+    setText('');
   }
 
   return (
@@ -61,7 +62,7 @@ export default function PasteImportScreen(): ReactElement {
                 label={translate('import.paste.label')}
                 placeholder={translate('import.paste.placeholder')}
                 value={text}
-                onChangeText={setPastedText}
+                onChangeText={setText}
                 error={hasTooManyNames ? translate('import.paste.tooMany', { rows: MAX_ROW_COUNT }) : null}
                 autoCapitalize="words"
                 multiline

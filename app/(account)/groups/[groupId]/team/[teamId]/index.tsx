@@ -18,6 +18,7 @@ import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { usePointEntries } from '@/lib/hooks/useDatabaseQueries';
 import { translate } from '@/lib/i18n';
 import { MINUTE_MS } from '@/lib/i18n/dates';
+import { showToast } from '@/store/useToastStore';
 
 const HISTORY_PAGE_SIZE = 100;
 
@@ -31,6 +32,10 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
   const entriesQuery = usePointEntries(team.id, entryLimit);
   const entries = entriesQuery.data ?? [];
   const currentTime = useCurrentTime(MINUTE_MS);
+
+  async function removeLastEntry(): Promise<void> {
+    showToast({ message: translate('points.entryRemoved'), undo: await undoLastEntry(database, team.id) });
+  }
 
   return (
     <>
@@ -50,7 +55,7 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
                   entries.length > 0 && {
                     icon: 'arrow-undo-outline',
                     label: translate('points.undoLast'),
-                    onPress: () => undoLastEntry(database, team.id),
+                    onPress: removeLastEntry,
                   }
                 }
               />
