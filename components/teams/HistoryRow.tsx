@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { PointEntryWithTotal } from '@/lib/db/pointEntries';
+import type { HistoryEntry } from '@/lib/db/pointEntries';
 import { formatNumber, translate } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
@@ -14,7 +14,7 @@ export function HistoryRow({
   createdAt,
   runningTotal,
   currentTime,
-}: PointEntryWithTotal & { currentTime: number }): ReactElement {
+}: HistoryEntry & { currentTime: number }): ReactElement {
   const signedDelta = `${delta > 0 ? '+' : ''}${formatNumber(delta)}`;
   const time = formatDayAndTime(new Date(createdAt), new Date(currentTime));
   const description = reason ? `${reason}, ${time}` : time;

@@ -15,10 +15,7 @@ import { Sheet } from './Sheet';
 const ESTIMATED_ROW_HEIGHT = 54;
 const MAX_ITEMS_WITHOUT_SEARCH = 12;
 
-export type ListSheetItem = { id: string; name: string } & Pick<
-  ListRowProps,
-  'description' | 'value' | 'icon' | 'iconFill'
->;
+type ListSheetItem = { id: string; name: string } & Pick<ListRowProps, 'description' | 'value' | 'icon' | 'iconFill'>;
 
 type Props<Item> = {
   title: string;

@@ -1,7 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@/lib/api/ApiError';
 
-export type ClassroomErrorCode =
-  'notConnected' | 'scopeMissing' | 'blocked' | 'rateLimited' | 'offline' | 'unavailable';
+type ClassroomErrorCode = 'notConnected' | 'scopeMissing' | 'blocked' | 'rateLimited' | 'offline' | 'unavailable';
 
 export class ClassroomError extends Error {
   readonly code: ClassroomErrorCode;

@@ -7,7 +7,7 @@ import type { LocalDatabase, UndoAction } from './database';
 import { requireRow } from './rows';
 import { parseInteger, parseOptionalText } from './validation';
 
-export type PointEntryWithTotal = PointEntry & { runningTotal: number };
+export type HistoryEntry = Pick<PointEntry, 'id' | 'delta' | 'reason' | 'createdAt'> & { runningTotal: number };
 
 function selectNewestEntries(connection: SqlConnection, teamId: string, limit: number): Promise<PointEntry[]> {
   return selectJsonRows(
@@ -18,11 +18,7 @@ function selectNewestEntries(connection: SqlConnection, teamId: string, limit: n
 }
 
 /** Lists the team's newest `limit` entries, newest first, each with the team's total after it. */
-export function listPointEntries(
-  database: LocalDatabase,
-  teamId: string,
-  limit: number,
-): Promise<PointEntryWithTotal[]> {
+export function listPointEntries(database: LocalDatabase, teamId: string, limit: number): Promise<HistoryEntry[]> {
   return database.runQuery(async (connection) => {
     const entries = await selectNewestEntries(connection, teamId, limit);
     let { total } = await selectSingleRow<{ total: number }>(

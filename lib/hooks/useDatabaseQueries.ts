@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import type { CompatibilityRule, EntityName, Group, Player, TeamView, TimerPreset } from '@/lib/api/types';
 import { getGroup, listDeletedGroups, listGroups, type GroupSummary } from '@/lib/db/groups';
 import { listPlayers } from '@/lib/db/players';
-import { listPointEntries, type PointEntryWithTotal } from '@/lib/db/pointEntries';
+import { listPointEntries, type HistoryEntry } from '@/lib/db/pointEntries';
 import { listPresets } from '@/lib/db/presets';
 import { listRules } from '@/lib/db/rules';
 import { listTeams, type TeamWithPoints } from '@/lib/db/teams';
@@ -68,7 +68,7 @@ export function useRules(groupId: string): UseQueryResult<CompatibilityRule[]> {
   return useQuery({ queryKey: ['rules', groupId], queryFn: () => listRules(database, groupId) });
 }
 
-export function usePointEntries(teamId: string, limit: number): UseQueryResult<PointEntryWithTotal[]> {
+export function usePointEntries(teamId: string, limit: number): UseQueryResult<HistoryEntry[]> {
   const database = useDatabase();
   return useQuery({
     queryKey: ['pointEntries', teamId, limit],

@@ -3,7 +3,7 @@ import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesSt
 
 import { useGroupContent } from './useGroupContent';
 
-export type SettingsControl = {
+type SettingsControl = {
   settings: GenerationSettings;
   updateSettings: (changes: Partial<GenerationSettings>) => void;
 };

@@ -6,7 +6,7 @@ import type { TeamWithPoints } from '@/lib/db/teams';
 import { useRequiredContext } from './useRequiredContext';
 
 /** `players` are in alphabetical order and `teams` in their own order. */
-export type GroupContent = { group: Group; players: Player[]; teams: TeamWithPoints[]; rules: CompatibilityRule[] };
+type GroupContent = { group: Group; players: Player[]; teams: TeamWithPoints[]; rules: CompatibilityRule[] };
 
 export const GroupContentContext = createContext<GroupContent | null>(null);
 

@@ -10,7 +10,7 @@ import { setImportReport } from '@/store/useImportStore';
 import { useDatabase } from './useAccount';
 import { useGroupContent } from './useGroupContent';
 
-export type ImportSelection = PlayerSelection<PlayerIdentity & Partial<Pick<PlayerDraft, 'gender' | 'strength'>>>;
+type ImportSelection = PlayerSelection<PlayerIdentity & Partial<Pick<PlayerDraft, 'gender' | 'strength'>>>;
 
 /** Returns the step that ends every import: add the players, and return to the group with the counts. */
 export function useImportPlayers(): (selection: ImportSelection, source: PlayerSource) => Promise<void> {

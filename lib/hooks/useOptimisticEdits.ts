@@ -3,7 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Player } from '@/lib/api/types';
 import type { UndoAction } from '@/lib/db/database';
 import { assignPlayers, updatePlayer, type PlayerAssignment } from '@/lib/db/players';
-import { addPoints } from '@/lib/db/pointEntries';
+import { addPoints, type HistoryEntry } from '@/lib/db/pointEntries';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { playHaptic } from '@/lib/haptics';
 import { applyAssignments } from '@/lib/teams/members';
@@ -19,23 +19,36 @@ function applyOptimistically<Row, Result>(
   { queryKey, updateRows, commit }: OptimisticEdit<Row, Result>,
 ): Promise<Result> {
   void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<Row[]>(queryKey, (rows) => rows && updateRows(rows));
+  queryClient.setQueriesData<Row[]>({ queryKey }, (rows) => rows && updateRows(rows));
   // Undoes the edit if the commit failed or changed nothing. Otherwise it joins the read that the commit started.
   return commit.finally(() => void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
 }
 
 export function useAddPoints(): (team: TeamWithPoints, delta: number, reason?: string) => Promise<void> {
   const { database, queryClient } = useAccount();
-  return ({ id, groupId }, delta, reason) => {
+  return async ({ id, groupId }, delta, reasonText) => {
     playHaptic('point');
     // An earlier action's Undo would cover the score buttons, and could remove the team that is scoring.
     hideToast();
-    return applyOptimistically(queryClient, {
-      queryKey: ['teams', groupId],
-      updateRows: (teams: TeamWithPoints[]) =>
-        teams.map((team) => (team.id === id ? { ...team, points: team.points + delta } : team)),
-      commit: addPoints(database, id, delta, reason ?? null),
-    });
+    const reason = reasonText || null;
+    const entry = { id: database.createId(), delta, reason, createdAt: new Date().toISOString() };
+    const commit = addPoints(database, id, delta, reason);
+    await Promise.all([
+      applyOptimistically(queryClient, {
+        queryKey: ['teams', groupId],
+        updateRows: (teams: TeamWithPoints[]) =>
+          teams.map((team) => (team.id === id ? { ...team, points: team.points + delta } : team)),
+        commit,
+      }),
+      applyOptimistically(queryClient, {
+        queryKey: ['pointEntries', id],
+        updateRows: (entries: HistoryEntry[]) => [
+          { ...entry, runningTotal: (entries.at(0)?.runningTotal ?? 0) + delta },
+          ...entries,
+        ],
+        commit,
+      }),
+    ]);
   };
 }
 

@@ -12,7 +12,7 @@ import { useAction } from './useAction';
 import { useServices } from './useServices';
 
 /** A legacy text file needs the organiser to choose among `encodingSamples` before it can be read. */
-export type RosterReading = { spreadsheet: Spreadsheet } | { encodingSamples: EncodingSample[] };
+type RosterReading = { spreadsheet: Spreadsheet } | { encodingSamples: EncodingSample[] };
 
 async function readRoster(file: PickedFile, options: ReadOptions): Promise<RosterReading> {
   if (file.size > MAX_FILE_BYTES) {

@@ -1,4 +1,4 @@
-export type ImportErrorCode = 'unreadable' | 'unknownEncoding' | 'fileTooLarge' | 'tooManyRows' | 'noPlayers';
+type ImportErrorCode = 'unreadable' | 'unknownEncoding' | 'fileTooLarge' | 'tooManyRows' | 'noPlayers';
 
 /** A refused import. Screens choose their text by `code`; `message` is for developers. */
 export class ImportError extends Error {

@@ -11,14 +11,14 @@ import { MAX_ROW_COUNT } from './limits';
 import { selectNewPlayers, type PlayerSelection, type SkipReason } from './selectNewPlayers';
 import type { ColumnMapping } from './suggestColumnMapping';
 
-export interface ImportedPlayer {
+interface ImportedPlayer {
   name: string;
   gender: Gender;
   strength: number;
 }
 
 /** The counts cover the filled cells of added players that fell back to the default value. */
-export interface ParsedPlayerRows extends PlayerSelection<ImportedPlayer> {
+interface ParsedPlayerRows extends PlayerSelection<ImportedPlayer> {
   unrecognizedGenderCount: number;
   unrecognizedStrengthCount: number;
 }

@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { decode as decodeHtmlEntities } from 'html-entities';
 import { read, type ParsingOptions, type WorkBook } from 'xlsx';
 
 import { unescapeCsvText } from './csvEscaping';
-import { decodeHtmlEntities } from './decodeHtmlEntities';
 import { decompressArchive } from './decompressArchive';
 import { extractWorkbookStream } from './extractWorkbookStream';
 import { ImportError } from './ImportError';
@@ -72,7 +72,11 @@ function readTextWorkbook(bytes: Uint8Array, { encoding = 'utf-8', ...options }:
     throw new ImportError('unknownEncoding', `decoding with encoding ${encoding} produced replacement characters`);
   }
   if (MARKUP_START.test(text)) {
-    return { workbook: parseText(text.trimStart()), delimiter: null, unescapeCell: decodeHtmlEntities };
+    return {
+      workbook: parseText(text.trimStart()),
+      delimiter: null,
+      unescapeCell: (cell) => decodeHtmlEntities(cell, { scope: 'strict' }),
+    };
   }
 
   const declaredDelimiter = DELIMITER_DECLARATION.exec(text)?.[1];

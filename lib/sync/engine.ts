@@ -107,7 +107,7 @@ export function createSyncEngine({
 
     if (signal.aborted) return;
     if (isUnauthorizedError(failure?.error)) {
-      void stop();
+      void stopPolling();
       onUnauthorized();
     } else if (unsubscribe) {
       timer = setTimeout(requestSync, failure ? calculateRetryDelayMs(failure.error, failure.count) : POLL_INTERVAL_MS);
@@ -131,12 +131,12 @@ export function createSyncEngine({
     void requestSync();
   }
 
-  function start(): void {
+  function startPolling(): void {
     unsubscribe ??= database.subscribe(handleDatabaseEvent);
     void requestSync();
   }
 
-  function stop(): Promise<void> {
+  function stopPolling(): Promise<void> {
     unsubscribe?.();
     unsubscribe = null;
     clearTimeout(timer);
@@ -154,5 +154,5 @@ export function createSyncEngine({
     publishStatus();
   }
 
-  return { start, stop, syncNow };
+  return { start: startPolling, stop: stopPolling, syncNow };
 }

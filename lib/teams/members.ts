@@ -5,7 +5,7 @@ import type { PlayerAssignment } from '@/lib/db/players';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { translate } from '@/lib/i18n';
 
-export type TeamWithMembers = TeamWithPoints & { members: Player[] };
+type TeamWithMembers = TeamWithPoints & { members: Player[] };
 
 /** Members keep the order of `players`. */
 export function attachMembers(teams: TeamWithPoints[], players: Player[]): TeamWithMembers[] {

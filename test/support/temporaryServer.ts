@@ -56,13 +56,13 @@ export async function startTemporaryServer({ port = 0 }: { port?: number } = {})
     return code;
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill('SIGTERM');
     await exited;
   }
 
   const url = await waitForOutput('its address', () => printedUrl).catch(async (error: unknown) => {
-    await stop();
+    await stopServer();
     throw error;
   });
 
@@ -72,5 +72,5 @@ export async function startTemporaryServer({ port = 0 }: { port?: number } = {})
     return api.verifyCode(email, await waitForCode(email));
   }
 
-  return { url, waitForCode, signIn, stop };
+  return { url, waitForCode, signIn, stop: stopServer };
 }
