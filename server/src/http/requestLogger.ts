@@ -4,9 +4,9 @@ import { pinoHttp } from 'pino-http';
 
 const POLLED_PATH = /^\/(sync|health)\b/;
 
-/** Logs each request's method, URL and status, and no header or body. Successful polls are not logged. */
+/** Logs each request's method, URL and status, and no header or body. Polls are left out, except by the error handler. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
+  const logRequest = pinoHttp<Request, Response>({
     logger,
     wrapSerializers: false,
     serializers: {
@@ -15,9 +15,10 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       // pino-http invents an error for every 5xx. The error handler logs the real one.
       err: () => undefined,
     },
-    customLogLevel: (request, response) => {
-      const isPoll = request.method === 'GET' && POLLED_PATH.test(request.originalUrl);
-      return isPoll && response.statusCode === 200 ? 'silent' : 'info';
-    },
   });
+
+  return (request, response, next) => {
+    if (request.method === 'GET' && POLLED_PATH.test(request.originalUrl)) next();
+    else logRequest(request, response, next);
+  };
 }
