@@ -24,6 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
-    { name: 'bench', testDir: 'bench', testMatch: 'screens.ts', timeout: 900_000 },
+    { name: 'bench', testDir: 'bench', testMatch: 'screens.ts', timeout: 300_000 },
   ],
 });
