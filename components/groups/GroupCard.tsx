@@ -41,7 +41,7 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
         <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        <Row gap="sm" wraps>
+        <Row wraps>
           <Count
             icon="people-outline"
             value={playerCount}

@@ -60,7 +60,7 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
           value={team.points}
           color="onFill"
           maxWidth={width - 2 * spacing.sm}
-          maxFontSize={Math.min(width * 0.46, windowHeight / 6)}
+          maxFontSize={Math.min(width * 0.46, windowHeight / 7)}
         />
         <Text
           variant={isWide ? 'body' : 'footnote'}

@@ -22,6 +22,18 @@
         visibility: hidden;
       }
     </style>
+    <script>
+      // On a phone, lifting a chip takes the touch away from the list. A browser would scroll and cancel the drag.
+      function preventScrollDuringDrag(event) {
+        if (document.querySelector('[data-testid="lifted-chip"]')) event.preventDefault();
+      }
+      const options = { passive: false };
+      addEventListener(
+        'touchstart',
+        ({ target }) => target.addEventListener('touchmove', preventScrollDuringDrag, options),
+        options,
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -15,6 +15,7 @@ export const activityScenes: Record<string, SceneSequence> = {
     await device.pressButton('Back');
     await device.getCard('Solo').click();
     await device.pressButton('Pick player');
+    await device.getByRole('switch').click();
     await device.pressButton('Pick');
     await inspectScene('everyone-picked');
   },

@@ -20,6 +20,11 @@ export class Device {
     readonly email: string,
   ) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+    // React logs an error that reaches the error boundary instead of rethrowing it.
+    page.on('console', (message) => {
+      if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+        this.uncaughtErrors.push(new Error(message.text()));
+    });
   }
 
   getByRole(role: Parameters<Page['getByRole']>[0], name?: Name) {

@@ -1,5 +1,5 @@
 import deburr from 'lodash/deburr';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 type NameSearch<Item> = { query: string; setQuery: (query: string) => void; matches: Item[] };
 
@@ -10,7 +10,8 @@ function foldText(text: string): string {
 
 export function useNameSearch<Item extends { name: string }>(items: Item[]): NameSearch<Item> {
   const [query, setQuery] = useState('');
-  const foldedQuery = useDeferredValue(foldText(query.trim()));
+  // Not deferred: FlashList changes its layouts while rendering, and throws if a render that shrinks it is interrupted.
+  const foldedQuery = foldText(query.trim());
   const isSearching = foldedQuery !== '';
   const foldedNames = useMemo(
     () => (isSearching ? items.map((item) => foldText(item.name)) : []),
