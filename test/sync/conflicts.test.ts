@@ -74,7 +74,7 @@ it('brings a group back with its content when a purge arrives after a restore', 
   await tablet.runSync();
   await phone.runSync();
 
-  expect(await getGroup(phone.database, groupId)).toMatchObject({ playerCount: 3, teamCount: 2 });
+  expect(await listGroups(phone.database)).toMatchObject([{ playerCount: 3, teamCount: 2 }]);
   expect(phone.notices).toEqual([{ kind: 'changesRejected', changeCount: 1, names: ['Year 7 PE'] }]);
 });
 
@@ -154,7 +154,7 @@ it('delivers the longest names across several pushes and pages, with the group o
 
   await syncAllDevices(devices);
 
-  expect(await getGroup(tablet.database, groupId)).toMatchObject({ name: '😀'.repeat(60), playerCount: 2500 });
+  expect(await listGroups(tablet.database)).toMatchObject([{ name: '😀'.repeat(60), playerCount: 2500 }]);
 });
 
 it('keeps the edits made during a pull of several pages, beside the pulled fields', async () => {
