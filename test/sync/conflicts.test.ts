@@ -154,7 +154,9 @@ it('delivers the longest names across several pushes and pages, with the group o
 
   await syncAllDevices(devices);
 
-  expect(await listGroups(tablet.database)).toMatchObject([{ name: '😀'.repeat(60), playerCount: 2500 }]);
+  expect(await listGroups(tablet.database)).toContainEqual(
+    expect.objectContaining({ id: groupId, name: '😀'.repeat(60), playerCount: 2500 }),
+  );
 });
 
 it('keeps the edits made during a pull of several pages, beside the pulled fields', async () => {
