@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const sections = [
   { topic: 'stored', icon: 'server-outline' },
@@ -20,7 +20,7 @@ const sections = [
 export default function PrivacyScreen(): ReactElement {
   return (
     <Screen>
-      <Header title={translate('privacy.title')} />
+      <Header title={translateMessage('privacy.title')} />
       <ScreenBody isNarrow>
         <ScrollContent gap="sm">
           {sections.map(({ topic, icon }) => (
@@ -29,11 +29,11 @@ export default function PrivacyScreen(): ReactElement {
                 <Icon name={icon} color="accentText" />
                 <Fill>
                   <Text role="heading" variant="cardTitle">
-                    {translate(`privacy.headings.${topic}`)}
+                    {translateMessage(`privacy.headings.${topic}`)}
                   </Text>
                 </Fill>
               </Row>
-              <Text color="textSecondary">{translate(`privacy.paragraphs.${topic}`)}</Text>
+              <Text color="textSecondary">{translateMessage(`privacy.paragraphs.${topic}`)}</Text>
             </Card>
           ))}
         </ScrollContent>

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { getElapsedMs, type Timer } from '@/lib/activity/timer';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 import { showToast } from './useToastStore';
 
@@ -35,6 +35,6 @@ export function resetTimer(settings?: Partial<Pick<Timer, 'mode' | 'durationSeco
   const previousTimer = useTimerStore.getState();
   useTimerStore.setState({ ...settings, phase: 'idle', accumulatedMs: 0 });
   if (previousTimer.phase === 'running' || previousTimer.phase === 'paused') {
-    showToast({ message: translate('timer.resetDone'), undo: () => useTimerStore.setState(previousTimer) });
+    showToast({ message: translateMessage('timer.resetDone'), undo: () => useTimerStore.setState(previousTimer) });
   }
 }

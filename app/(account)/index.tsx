@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useGroups } from '@/lib/hooks/useDatabaseQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MINUTE_MS } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -31,14 +31,14 @@ export default function GroupsScreen(): ReactElement {
         <SyncButton />
         <IconButton
           icon="settings-outline"
-          label={translate('settings.title')}
+          label={translateMessage('settings.title')}
           onPress={() => router.navigate('/settings')}
         />
       </GroupsHeader>
       <ScreenBody
         floatingButton={
           hasGroups && (
-            <Button variant="floating" icon="add" label={translate('groups.create')} onPress={openCreateSheet} />
+            <Button variant="floating" icon="add" label={translateMessage('groups.create')} onPress={openCreateSheet} />
           )
         }
       >

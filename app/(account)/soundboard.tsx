@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { soundIds } from '@/lib/activity/sounds';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 
 /** Each count divides the twelve sounds into full rows. */
@@ -22,7 +22,7 @@ export default function SoundboardScreen(): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   return (
     <Screen>
-      <Header title={translate('soundboard.title')} backIcon="close" />
+      <Header title={translateMessage('soundboard.title')} backIcon="close" />
       <ScreenBody>
         <ScrollContent gap="sm">
           {chunk(soundIds, calculateColumnCount(width / height, fontScale)).map((rowSoundIds) => (

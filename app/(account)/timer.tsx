@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { TimerMode } from '@/lib/activity/timer';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { pauseTimer, resetTimer, startTimer, useTimerStore } from '@/store/useTimerStore';
 
 const timerModes: TimerMode[] = ['countdown', 'stopwatch'];
@@ -38,15 +38,15 @@ export default function TimerScreen(): ReactElement {
     <Screen hidesBanner>
       <KeepAwake />
       <Header
-        title={translate('timer.title')}
+        title={translateMessage('timer.title')}
         backIcon="chevron-down"
         actions={mode === 'countdown' && <DeletePresetButton />}
         switcher={
           <SegmentedControl
-            label={translate('timer.modeLabel')}
+            label={translateMessage('timer.modeLabel')}
             options={timerModes}
             value={mode}
-            getOptionLabel={(option) => translate(`timer.modes.${option}`)}
+            getOptionLabel={(option) => translateMessage(`timer.modes.${option}`)}
             onChange={(option) => resetTimer({ mode: option })}
           />
         }
@@ -58,11 +58,11 @@ export default function TimerScreen(): ReactElement {
               <Button
                 variant="secondary"
                 icon="refresh"
-                label={translate('common.reset')}
+                label={translateMessage('common.reset')}
                 onPress={() => resetTimer()}
               />
             )}
-            <Button label={translate(labelKey)} {...mainAction} />
+            <Button label={translateMessage(labelKey)} {...mainAction} />
           </ActionBar>
         }
       >

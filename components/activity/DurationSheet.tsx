@@ -12,7 +12,7 @@ import { parseWholeNumber } from '@/lib/forms';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { usePresets } from '@/lib/hooks/useDatabaseQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_TIMER_SECONDS } from '@/lib/limits';
 import { usePreferencesStore } from '@/store/usePreferencesStore';
 import { closeSheet } from '@/store/useSheetStore';
@@ -41,13 +41,13 @@ export function DurationSheet({ isNewPreset = false }: { isNewPreset?: boolean }
   });
 
   return (
-    <Sheet title={translate('timer.setTime')}>
-      <SheetContent buttons={<Button label={translate('common.done')} onPress={submission.run} />}>
+    <Sheet title={translateMessage('timer.setTime')}>
+      <SheetContent buttons={<Button label={translateMessage('common.done')} onPress={submission.run} />}>
         <Row gap="sm">
           <Fill>
             <TextField
               isNumeric
-              label={translate('timer.minutes')}
+              label={translateMessage('timer.minutes')}
               value={minutesText}
               onChangeText={setMinutesText}
               onSubmitEditing={submission.run}
@@ -58,7 +58,7 @@ export function DurationSheet({ isNewPreset = false }: { isNewPreset?: boolean }
           <Fill>
             <TextField
               isNumeric
-              label={translate('timer.seconds')}
+              label={translateMessage('timer.seconds')}
               value={secondsText}
               onChangeText={setSecondsText}
               onSubmitEditing={submission.run}
@@ -66,9 +66,9 @@ export function DurationSheet({ isNewPreset = false }: { isNewPreset?: boolean }
             />
           </Fill>
         </Row>
-        {hasSubmitted && !isValid && <FieldError message={translate('timer.invalidDuration')} />}
+        {hasSubmitted && !isValid && <FieldError message={translateMessage('timer.invalidDuration')} />}
         <Card>
-          <SwitchRow label={translate('timer.savePreset')} isOn={savesPreset} onChange={setSavesPreset} />
+          <SwitchRow label={translateMessage('timer.savePreset')} isOn={savesPreset} onChange={setSavesPreset} />
         </Card>
       </SheetContent>
     </Sheet>

@@ -6,7 +6,7 @@ import { ListSheet } from '@/components/ui/ListSheet';
 import { soundIds, type SoundId } from '@/lib/activity/sounds';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { useSound } from '@/lib/hooks/useSound';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
 import { openSheet } from '@/store/useSheetStore';
 
@@ -23,9 +23,18 @@ export function EndSoundRow(): ReactElement {
   }
 
   function openSoundSheet(): void {
-    const items = soundIds.map((id) => ({ id, name: translate(`soundboard.sounds.${id}`), icon: soundIcons[id] }));
+    const items = soundIds.map((id) => ({
+      id,
+      name: translateMessage(`soundboard.sounds.${id}`),
+      icon: soundIcons[id],
+    }));
     openSheet(
-      <ListSheet title={translate('timer.endSound')} items={items} selectedId={endSoundId} onSelect={selectSound} />,
+      <ListSheet
+        title={translateMessage('timer.endSound')}
+        items={items}
+        selectedId={endSoundId}
+        onSelect={selectSound}
+      />,
     );
   }
 
@@ -33,8 +42,8 @@ export function EndSoundRow(): ReactElement {
     <Card>
       <LinkRow
         icon={isInSideBar ? undefined : 'volume-high-outline'}
-        label={translate('timer.endSound')}
-        value={translate(`soundboard.sounds.${endSoundId}`)}
+        label={translateMessage('timer.endSound')}
+        value={translateMessage(`soundboard.sounds.${endSoundId}`)}
         onPress={openSoundSheet}
       />
     </Card>

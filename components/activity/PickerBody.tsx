@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/Switch';
 import type { Candidate } from '@/lib/activity/spin';
 import { usePicker } from '@/lib/hooks/usePicker';
-import { translate, type MessageKey } from '@/lib/i18n';
+import { translateMessage, type MessageKey } from '@/lib/i18n';
 import { setExcludesResults, usePickerStore } from '@/store/usePickerStore';
 
 import { PickerReel } from './PickerReel';
@@ -25,7 +25,7 @@ export function PickerBody({ groupId, candidates }: { groupId: string; candidate
     <View>
       <Card>
         <SwitchRow
-          label={translate('picker.exclude')}
+          label={translateMessage('picker.exclude')}
           isOn={excludesResults}
           onChange={(isOn) => setExcludesResults(groupId, isOn, result?.id)}
         />
@@ -33,10 +33,10 @@ export function PickerBody({ groupId, candidates }: { groupId: string; candidate
       <SectionHeader
         title={
           remainingCount === 0
-            ? translate('picker.exhausted')
-            : translate('picker.remaining', { remaining: remainingCount, total: candidates.length })
+            ? translateMessage('picker.exhausted')
+            : translateMessage('picker.remaining', { remaining: remainingCount, total: candidates.length })
         }
-        action={remainingCount < candidates.length && { label: translate('common.reset'), onPress: resetPicker }}
+        action={remainingCount < candidates.length && { label: translateMessage('common.reset'), onPress: resetPicker }}
       />
     </View>
   );
@@ -46,11 +46,11 @@ export function PickerBody({ groupId, candidates }: { groupId: string; candidate
       footer={
         <ActionBar above={exclusionControls}>
           {remainingCount === 0 ? (
-            <Button icon="refresh" label={translate('picker.startAgain')} onPress={resetPicker} />
+            <Button icon="refresh" label={translateMessage('picker.startAgain')} onPress={resetPicker} />
           ) : (
             <Button
               icon="dice-outline"
-              label={translate(isSpinning ? 'picker.picking' : idleLabelKey)}
+              label={translateMessage(isSpinning ? 'picker.picking' : idleLabelKey)}
               onPress={startSpin}
             />
           )}

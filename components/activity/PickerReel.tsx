@@ -21,7 +21,7 @@ import {
   type Spin,
 } from '@/lib/activity/spin';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { iconSizes, radii, spacing } from '@/lib/theme/tokens';
 
@@ -77,7 +77,7 @@ export function PickerReel({ candidates, spin, isSpinning }: Props): ReactElemen
         <View style={[styles.window, cardSize]}>
           <Icon name="dice-outline" size={iconSizes.xl} color="accentText" />
           <Text variant="screenTitle" isCentered>
-            {translate('picker.prompt')}
+            {translateMessage('picker.prompt')}
           </Text>
         </View>
       )}

@@ -5,7 +5,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { FittedTitle } from '@/components/ui/FittedTitle';
 import { Text } from '@/components/ui/Text';
 import type { Candidate } from '@/lib/activity/spin';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
@@ -25,7 +25,7 @@ export function PickerResult({
       offset={0}
       accessible
       role="group"
-      aria-label={translate('picker.announcement', { name })}
+      aria-label={translateMessage('picker.announcement', { name })}
       style={[styles.card, { width, height, backgroundColor: colour }]}
     >
       <FittedTitle

@@ -11,7 +11,7 @@ import { Score } from '@/components/ui/Score';
 import { TILE_GAP, calculateScoreboardGrid, type ScoreboardGrid } from '@/lib/activity/scoreboardGrid';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { describeStanding, getStanding, type Standing } from '@/lib/teams/ranking';
 import { durations, radii, spacing } from '@/lib/theme/tokens';
 
@@ -59,9 +59,11 @@ function ScoreboardTile({
   const padding = titleSize / 2.4;
   const innerWidth = tileWidth - 2 * padding;
   const rankText = `${standing.isTied ? '=' : ''}${standing.rank}`;
-  const label = [team.name, translate('common.pointCount', { count: team.points }), describeStanding(standing)].join(
-    ', ',
-  );
+  const label = [
+    team.name,
+    translateMessage('common.pointCount', { count: team.points }),
+    describeStanding(standing),
+  ].join(', ');
   const frameStyle = {
     width: tileWidth,
     height: tileHeight,

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SoundId } from '@/lib/activity/sounds';
 import { useSound } from '@/lib/hooks/useSound';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { useSoundStore } from '@/store/useSoundStore';
@@ -18,10 +18,10 @@ export function SoundTile({ soundId }: { soundId: SoundId }): ReactElement {
   const { width, height } = useWindowDimensions();
   const { playSound, stopSound } = useSound();
   const isPlaying = useSoundStore((state) => state.playingSoundId === soundId);
-  const name = translate(`soundboard.sounds.${soundId}`);
+  const name = translateMessage(`soundboard.sounds.${soundId}`);
   return (
     <Touchable
-      aria-label={isPlaying ? translate('soundboard.playing', { name }) : name}
+      aria-label={isPlaying ? translateMessage('soundboard.playing', { name }) : name}
       onPress={() => (isPlaying ? stopSound() : playSound(soundId))}
       style={[styles.tile, isPlaying && styles.playingTile]}
     >

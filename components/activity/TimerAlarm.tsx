@@ -13,7 +13,7 @@ import { getRemainingMs } from '@/lib/activity/timer';
 import { runAction } from '@/lib/hooks/useAction';
 import { useIsAppInForeground } from '@/lib/hooks/useIsAppInForeground';
 import { useSound } from '@/lib/hooks/useSound';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/theme';
 import { usePreferencesStore } from '@/store/usePreferencesStore';
 import { finishTimer, useTimerStore } from '@/store/useTimerStore';
@@ -35,7 +35,7 @@ export function TimerAlarm(): ReactElement | null {
     finishTimer();
     setIsFlashing(true);
     setTimeout(() => setIsFlashing(false), FLASH_COUNT * FLASH_PERIOD_MS);
-    AccessibilityInfo.announceForAccessibility(translate('timer.finished'));
+    AccessibilityInfo.announceForAccessibility(translateMessage('timer.finished'));
     void runAction(() => playSound(endSoundId));
   });
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDuration, getDisplayedSeconds } from '@/lib/activity/timer';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 import { resetTimer, useTimerStore } from '@/store/useTimerStore';
@@ -25,11 +25,11 @@ export function TimerBanner({ fontSize = 26 }: { fontSize?: number }): ReactElem
   if (phase === 'idle') return null;
 
   const time = formatDuration(getDisplayedSeconds(timer, currentTime));
-  const status = translate(phase === 'running' ? `timer.modes.${mode}` : `timer.${phase}`);
+  const status = translateMessage(phase === 'running' ? `timer.modes.${mode}` : `timer.${phase}`);
   return (
     <Row style={styles.banner}>
       <Touchable
-        aria-label={`${translate('timer.open', { time })}, ${status}`}
+        aria-label={`${translateMessage('timer.open', { time })}, ${status}`}
         onPress={() => router.navigate('/timer')}
         style={styles.link}
       >
@@ -43,7 +43,12 @@ export function TimerBanner({ fontSize = 26 }: { fontSize?: number }): ReactElem
         {phase === 'running' && <Icon name="chevron-forward" color="textSecondary" />}
       </Touchable>
       {phase !== 'running' && (
-        <IconButton icon="close" color="textSecondary" label={translate('timer.reset')} onPress={() => resetTimer()} />
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={translateMessage('timer.reset')}
+          onPress={() => resetTimer()}
+        />
       )}
     </Row>
   );

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatDuration, getDialFraction, getDisplayedSeconds, type Timer } from '@/lib/activity/timer';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
@@ -23,11 +23,11 @@ const RING_CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const RING_PROPS = { cx: 50, cy: 50, r: RING_RADIUS, fill: 'none', strokeWidth: 4.2 };
 
 function describeTimer({ mode, phase, durationSeconds }: Timer): string {
-  if (phase === 'paused' || phase === 'finished') return translate(`timer.${phase}`);
-  if (mode === 'stopwatch') return translate('timer.modes.stopwatch');
+  if (phase === 'paused' || phase === 'finished') return translateMessage(`timer.${phase}`);
+  if (mode === 'stopwatch') return translateMessage('timer.modes.stopwatch');
   return phase === 'idle'
-    ? translate('timer.tapToChange')
-    : translate('timer.ofDuration', { duration: formatDuration(durationSeconds) });
+    ? translateMessage('timer.tapToChange')
+    : translateMessage('timer.ofDuration', { duration: formatDuration(durationSeconds) });
 }
 
 export function TimerDial(): ReactElement {
@@ -76,7 +76,10 @@ export function TimerDial(): ReactElement {
         </Svg>
       </View>
       {timer.mode === 'countdown' ? (
-        <Touchable aria-label={translate('timer.setTimeFrom', { time })} onPress={() => openSheet(<DurationSheet />)}>
+        <Touchable
+          aria-label={translateMessage('timer.setTimeFrom', { time })}
+          onPress={() => openSheet(<DurationSheet />)}
+        >
           {readout}
         </Touchable>
       ) : (

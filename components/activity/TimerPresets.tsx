@@ -12,7 +12,7 @@ import { deletePreset } from '@/lib/db/presets';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { usePresets } from '@/lib/hooks/useDatabaseQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 import { updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
 import { openSheet } from '@/store/useSheetStore';
@@ -47,7 +47,7 @@ function formatOption({ seconds, endSoundId }: PresetOption, options: PresetOpti
   const duration = formatDuration(seconds, 1);
   const isAmbiguous = options.filter((option) => option.seconds === seconds).length > 1;
   return isAmbiguous && endSoundId
-    ? `${duration} ${translate(`soundboard.sounds.${parseSoundId(endSoundId)}`)}`
+    ? `${duration} ${translateMessage(`soundboard.sounds.${parseSoundId(endSoundId)}`)}`
     : duration;
 }
 
@@ -60,7 +60,7 @@ export function TimerPresets(): ReactElement {
   const { options, selectedOption } = usePresetOptions();
   return (
     <Row>
-      <Row role="radiogroup" aria-label={translate('timer.presets')} wraps style={styles.options}>
+      <Row role="radiogroup" aria-label={translateMessage('timer.presets')} wraps style={styles.options}>
         {options.map((option) => (
           <Chip
             key={option.id ?? option.seconds}
@@ -75,7 +75,7 @@ export function TimerPresets(): ReactElement {
       <IconButton
         isFilled
         icon="add"
-        label={translate('timer.addPreset')}
+        label={translateMessage('timer.addPreset')}
         onPress={() => openSheet(<DurationSheet isNewPreset />)}
       />
     </Row>
@@ -88,12 +88,16 @@ export function DeletePresetButton(): ReactElement | null {
   const { selectedOption } = usePresetOptions();
   const presetId = selectedOption?.id;
   const deletion = useAction(async (id: string) =>
-    showToast({ message: translate('timer.presetDeleted'), undo: await deletePreset(database, id) }),
+    showToast({ message: translateMessage('timer.presetDeleted'), undo: await deletePreset(database, id) }),
   );
 
   if (!presetId) return null;
   return (
-    <IconButton icon="trash-outline" label={translate('timer.deletePreset')} onPress={() => deletion.run(presetId)} />
+    <IconButton
+      icon="trash-outline"
+      label={translateMessage('timer.deletePreset')}
+      onPress={() => deletion.run(presetId)}
+    />
   );
 }
 

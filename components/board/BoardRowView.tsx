@@ -8,7 +8,7 @@ import { Fill } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Player } from '@/lib/api/types';
-import { formatNumber, translate } from '@/lib/i18n';
+import { formatNumber, translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { CHIP_GAP, SECTION_GAP, type BoardRow, type BoardSection } from '@/lib/teams/boardLayout';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -40,9 +40,9 @@ export function BoardRowView(props: Props): ReactElement {
 
 function SectionTitle({ section: { team, members, frame } }: { section: BoardSection }): ReactElement {
   const styles = useStyles();
-  const name = team?.name ?? translate('teams.unassigned');
+  const name = team?.name ?? translateMessage('teams.unassigned');
   const color = team ? 'onFill' : 'text';
-  const label = `${name}, ${translate('common.playerCount', { count: members.length })}`;
+  const label = `${name}, ${translateMessage('common.playerCount', { count: members.length })}`;
   const content = (
     <>
       <Fill>
@@ -101,7 +101,7 @@ function SectionChips({
       {section.members.length === 0 && row.chipRowIndex === 0 && (
         <Fill style={[styles.emptySlot, { height: chipHeight }]}>
           <Text variant="caption" color="textSecondary" isCentered>
-            {translate('teams.dropHere')}
+            {translateMessage('teams.dropHere')}
           </Text>
         </Fill>
       )}

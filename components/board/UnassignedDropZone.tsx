@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
@@ -27,7 +27,7 @@ export function UnassignedDropZone({ state }: { state: SharedValue<DropZoneState
       <Animated.View style={[styles.outline, outlineStyle]}>
         <Icon name="person-remove-outline" color="textSecondary" />
         <Text variant="bodyStrong" color="textSecondary">
-          {translate('teams.unassigned')}
+          {translateMessage('teams.unassigned')}
         </Text>
       </Animated.View>
     </Animated.View>

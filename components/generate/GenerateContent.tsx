@@ -10,7 +10,7 @@ import type { TeamNameStyle } from '@/lib/api/types';
 import { planTeams } from '@/lib/db/lineups';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 
 import { PreviewSummary } from './PreviewSummary';
@@ -49,9 +49,9 @@ export function GenerateContent({ preview, isComputing, teamNameStyle, children 
           header={
             <>
               {!hasTwoPanes && settings}
-              {(preview || isComputing) && <SectionHeader title={translate('generate.preview')} />}
+              {(preview || isComputing) && <SectionHeader title={translateMessage('generate.preview')} />}
               {preview && <PreviewSummary {...preview} />}
-              {isComputing && <Spinner message={translate('generate.computing')} />}
+              {isComputing && <Spinner message={translateMessage('generate.computing')} />}
             </>
           }
           renderItem={(team, index) => (

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { TeamNameStyle } from '@/lib/api/types';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -31,26 +31,26 @@ export function GenerationOptions({ activePlayerCount, teamNameStyle, onChangeNa
   return (
     <Card>
       <LinkRow
-        label={translate('attendance.title')}
-        value={translate('attendance.playing', { active: activePlayerCount, total: players.length })}
+        label={translateMessage('attendance.title')}
+        value={translateMessage('attendance.playing', { active: activePlayerCount, total: players.length })}
         onPress={() => router.navigate(getGroupPath(group.id, 'attendance'))}
       />
       {criterionNames.map((name) => (
         <SwitchRow
           key={name}
-          label={translate(`generate.criteria.${name}`)}
+          label={translateMessage(`generate.criteria.${name}`)}
           isOn={criteria[name]}
           onChange={(isOn) => updateSettings({ criteria: { ...criteria, [name]: isOn } })}
         />
       ))}
       <Row gap="xxs" wraps style={styles.nameStyleRow}>
-        <Text>{translate('generate.nameStyle')}</Text>
+        <Text>{translateMessage('generate.nameStyle')}</Text>
         <View style={styles.nameStyleControl}>
           <SegmentedControl
-            label={translate('generate.nameStyle')}
+            label={translateMessage('generate.nameStyle')}
             options={nameStyles}
             value={teamNameStyle}
-            getOptionLabel={(option) => translate(`generate.nameStyles.${option}`)}
+            getOptionLabel={(option) => translateMessage(`generate.nameStyles.${option}`)}
             onChange={onChangeNameStyle}
           />
         </View>

@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { describeRules } from '@/lib/teams/describeRules';
 import { spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
@@ -38,8 +38,13 @@ export function PreviewSummary({ evaluation, playerIdsByTeam }: TeamPreview): Re
     const violatedIds = new Set(violatedRules.map((rule) => rule.id));
     const items = describeRules(rules, players)
       .filter((rule) => violatedIds.has(rule.id))
-      .map(({ id, name, kind }) => ({ id, name, icon: ruleIcons[kind], description: translate(`rules.${kind}`) }));
-    openSheet(<ListSheet title={translate('generate.brokenPairsTitle')} items={items} />);
+      .map(({ id, name, kind }) => ({
+        id,
+        name,
+        icon: ruleIcons[kind],
+        description: translateMessage(`rules.${kind}`),
+      }));
+    openSheet(<ListSheet title={translateMessage('generate.brokenPairsTitle')} items={items} />);
   }
 
   return (
@@ -47,30 +52,33 @@ export function PreviewSummary({ evaluation, playerIdsByTeam }: TeamPreview): Re
       <Row gap="xxs" wraps>
         {hasRules && (
           <CriterionTag
-            label={translate('generate.pairsKept', {
+            label={translateMessage('generate.pairsKept', {
               kept: applicableRuleCount - violatedRules.length,
               count: applicableRuleCount,
             })}
             isMet={violatedRules.length === 0}
           />
         )}
-        {criteria.balanceGender && <CriterionTag label={translate('players.gender')} isMet={isGenderBalanced} />}
+        {criteria.balanceGender && <CriterionTag label={translateMessage('players.gender')} isMet={isGenderBalanced} />}
         {criteria.balanceStrength && (
-          <CriterionTag label={translate('generate.strengthGap', { gap: strengthSpread })} isMet={isStrengthBalanced} />
+          <CriterionTag
+            label={translateMessage('generate.strengthGap', { gap: strengthSpread })}
+            isMet={isStrengthBalanced}
+          />
         )}
         {criteria.avoidRepeatedPairs && (
           <CriterionTag
-            label={translate('generate.repeatedPairs', { count: repeatedPairCount })}
+            label={translateMessage('generate.repeatedPairs', { count: repeatedPairCount })}
             isMet={repeatedPairCount === 0}
           />
         )}
       </Row>
       {hasRules && violatedRules.length > 0 && (
-        <Banner tone="warning" message={translate('generate.brokenPairs', { count: violatedRules.length })}>
-          <TextButton label={translate('generate.showPairs')} onPress={showViolatedRules} />
+        <Banner tone="warning" message={translateMessage('generate.brokenPairs', { count: violatedRules.length })}>
+          <TextButton label={translateMessage('generate.showPairs')} onPress={showViolatedRules} />
           {canKeepTogether && (
             <TextButton
-              label={translate('generate.keepTogether')}
+              label={translateMessage('generate.keepTogether')}
               onPress={() => updateSettings({ allowUnevenSizes: true })}
             />
           )}
@@ -79,15 +87,15 @@ export function PreviewSummary({ evaluation, playerIdsByTeam }: TeamPreview): Re
       {hasRules && allowUnevenSizes && (
         <Banner
           tone={hasEmptyTeam ? 'warning' : 'info'}
-          message={translate(hasEmptyTeam ? 'generate.emptyTeams' : 'generate.unevenSizes')}
+          message={translateMessage(hasEmptyTeam ? 'generate.emptyTeams' : 'generate.unevenSizes')}
         >
           <TextButton
-            label={translate('generate.useEvenSizes')}
+            label={translateMessage('generate.useEvenSizes')}
             onPress={() => updateSettings({ allowUnevenSizes: false })}
           />
         </Banner>
       )}
-      {isUnbalanced && <Banner tone="info" message={translate('generate.unbalanced')} />}
+      {isUnbalanced && <Banner tone="info" message={translateMessage('generate.unbalanced')} />}
     </View>
   );
 }
@@ -96,7 +104,9 @@ function CriterionTag({ label, isMet }: { label: string; isMet: boolean }): Reac
   return (
     <Tag
       label={label}
-      accessibleLabel={translate(isMet ? 'generate.criterionMet' : 'generate.criterionUnmet', { criterion: label })}
+      accessibleLabel={translateMessage(isMet ? 'generate.criterionMet' : 'generate.criterionUnmet', {
+        criterion: label,
+      })}
       icon={isMet ? 'checkmark-circle' : 'warning'}
       iconColor={isMet ? 'success' : 'accentText'}
     />

@@ -14,7 +14,7 @@ import { calculateTeamCount, calculateTeamSizes, type TeamCountError } from '@/l
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import type { TeamPreview } from '@/lib/hooks/useTeamPreview';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_TEAM_COUNT } from '@/lib/limits';
 import { typography } from '@/lib/theme/tokens';
 
@@ -32,7 +32,7 @@ function countTeamSizes({ playerIdsByTeam }: TeamPreview): TeamSizes {
 }
 
 function describeTeamSizes(sizes: TeamSizes): string {
-  return sizes.map(({ size, teamCount }) => translate('generate.sizes', { count: teamCount, size })).join(', ');
+  return sizes.map(({ size, teamCount }) => translateMessage('generate.sizes', { count: teamCount, size })).join(', ');
 }
 
 type Props = { activePlayerCount: number; error: TeamCountError | null; preview: TeamPreview | null };
@@ -51,17 +51,17 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
     ? countTeamSizes(preview)
     : calculateTeamSizes(activePlayerCount, calculateTeamCount(settings, activePlayerCount));
   const outcome = error
-    ? translate(`generate.errors.${error}`, { max: MAX_TEAM_COUNT, active: activePlayerCount })
+    ? translateMessage(`generate.errors.${error}`, { max: MAX_TEAM_COUNT, active: activePlayerCount })
     : describeTeamSizes(sizes);
   useAnnouncement(outcome);
 
   return (
     <>
       <SegmentedControl
-        label={translate('generate.modeLabel')}
+        label={translateMessage('generate.modeLabel')}
         options={modes}
         value={mode}
-        getOptionLabel={(option) => translate(`generate.modes.${option}`)}
+        getOptionLabel={(option) => translateMessage(`generate.modes.${option}`)}
         onChange={(option) => updateSettings({ mode: option })}
       />
       <Card isPadded>
@@ -69,13 +69,13 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
           <IconButton
             isFilled
             icon="remove"
-            label={translate('generate.decrease')}
+            label={translateMessage('generate.decrease')}
             disabled={value <= 1}
             onPress={() => setValue(value - 1)}
           />
           <Fill>
             <Input
-              aria-label={translate(`generate.modes.${mode}`)}
+              aria-label={translateMessage(`generate.modes.${mode}`)}
               value={isCleared ? '' : String(value)}
               onChangeText={(text) => setValue(parseInt(text.replace(/\D/g, ''), 10))}
               onBlur={() => setIsCleared(false)}
@@ -92,7 +92,12 @@ export function TeamCountControl({ activePlayerCount, error, preview }: Props): 
               </Text>
             )}
           </Fill>
-          <IconButton isFilled icon="add" label={translate('generate.increase')} onPress={() => setValue(value + 1)} />
+          <IconButton
+            isFilled
+            icon="add"
+            label={translateMessage('generate.increase')}
+            onPress={() => setValue(value + 1)}
+          />
         </Row>
       </Card>
       {error && <Banner tone="error" message={outcome} />}

@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { applyLineup, planTeams, type Lineup } from '@/lib/db/lineups';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
@@ -17,7 +17,7 @@ export function useApplyLineup(): (lineup: Lineup) => Promise<void> {
   async function commitLineup(lineup: Lineup): Promise<void> {
     const undo = await applyLineup(database, group.id, lineup);
     router.dismissTo(getGroupPath(group.id, 'teams'));
-    showToast({ message: translate('generate.applied', { count: lineup.playerIdsByTeam.length }), undo });
+    showToast({ message: translateMessage('generate.applied', { count: lineup.playerIdsByTeam.length }), undo });
   }
 
   return async (lineup) => {
@@ -30,14 +30,14 @@ export function useApplyLineup(): (lineup: Lineup) => Promise<void> {
     });
     const removedTeamLabels = plan.removedTeams
       .filter((team) => team.hasEntries)
-      .map((team) => `${team.name} (${translate('common.pointCount', { count: team.points })})`);
+      .map((team) => `${team.name} (${translateMessage('common.pointCount', { count: team.points })})`);
     if (removedTeamLabels.length === 0) return commitLineup(lineup);
 
     openSheet(
       <ConfirmSheet
-        title={translate('generate.removeTeamsTitle')}
-        message={translate('generate.removeTeamsMessage', { teams: removedTeamLabels.join(', ') })}
-        confirmLabel={translate('generate.removeTeamsConfirm')}
+        title={translateMessage('generate.removeTeamsTitle')}
+        message={translateMessage('generate.removeTeamsMessage', { teams: removedTeamLabels.join(', ') })}
+        confirmLabel={translateMessage('generate.removeTeamsConfirm')}
         onConfirm={() => commitLineup(lineup)}
       />,
     );

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import type { GroupSummary } from '@/lib/db/groups';
-import { formatNumber, translate } from '@/lib/i18n';
+import { formatNumber, translateMessage } from '@/lib/i18n';
 import { formatRelativeTime } from '@/lib/i18n/dates';
 import { getGroupPath } from '@/lib/routes';
 import { iconSizes, sizes, spacing } from '@/lib/theme/tokens';
@@ -26,8 +26,8 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
   const lastChange = formatRelativeTime(new Date(group.lastChangedAt), new Date(currentTime));
   const summary = [
     name,
-    translate('common.playerCount', { count: playerCount }),
-    translate('common.teamCount', { count: teamCount }),
+    translateMessage('common.playerCount', { count: playerCount }),
+    translateMessage('common.teamCount', { count: teamCount }),
     lastChange,
   ];
 
@@ -45,9 +45,13 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
           <Count
             icon="people-outline"
             value={playerCount}
-            unit={translate('groups.playerUnit', { count: playerCount })}
+            unit={translateMessage('groups.playerUnit', { count: playerCount })}
           />
-          <Count icon="shirt-outline" value={teamCount} unit={translate('groups.teamUnit', { count: teamCount })} />
+          <Count
+            icon="shirt-outline"
+            value={teamCount}
+            unit={translateMessage('groups.teamUnit', { count: teamCount })}
+          />
           <Text variant="caption" color="textSecondary" style={styles.lastChange}>
             {lastChange}
           </Text>
@@ -58,8 +62,8 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
         {playerCount > 0 && (
           <TextButton
             icon="shuffle"
-            label={translate('groups.makeTeams')}
-            accessibleLabel={translate('groups.makeTeamsFor', { name })}
+            label={translateMessage('groups.makeTeams')}
+            accessibleLabel={translateMessage('groups.makeTeamsFor', { name })}
             onPress={() => router.navigate(getGroupPath(id, 'generate'))}
           />
         )}
@@ -68,7 +72,7 @@ export function GroupCard({ group, currentTime }: { group: GroupSummary; current
         <IconButton
           icon="ellipsis-horizontal"
           color="textSecondary"
-          label={translate('common.optionsFor', { name })}
+          label={translateMessage('common.optionsFor', { name })}
           onPress={() => openSheet(<MenuSheet title={name} items={listMenuItems(group)} />)}
         />
       </View>

@@ -10,7 +10,7 @@ import { clearAssignments } from '@/lib/db/lineups';
 import { resetPoints } from '@/lib/db/pointEntries';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
@@ -29,20 +29,20 @@ export function GroupHeader({ selectedTab, onSelectTab }: Props): ReactElement {
     return [
       {
         icon: 'podium-outline',
-        label: translate('scoreboard.title'),
+        label: translateMessage('scoreboard.title'),
         onPress: () => router.navigate(getGroupPath(group.id, 'scoreboard')),
       },
       {
         icon: 'refresh-outline',
-        label: translate('points.reset'),
+        label: translateMessage('points.reset'),
         onPress: async () =>
-          showToast({ message: translate('points.resetDone'), undo: await resetPoints(database, group.id) }),
+          showToast({ message: translateMessage('points.resetDone'), undo: await resetPoints(database, group.id) }),
       },
       {
         icon: 'person-remove-outline',
-        label: translate('teams.clear'),
+        label: translateMessage('teams.clear'),
         onPress: async () =>
-          showToast({ message: translate('teams.cleared'), undo: await clearAssignments(database, group.id) }),
+          showToast({ message: translateMessage('teams.cleared'), undo: await clearAssignments(database, group.id) }),
       },
     ];
   }
@@ -60,7 +60,7 @@ export function GroupHeader({ selectedTab, onSelectTab }: Props): ReactElement {
           <SyncButton />
           <IconButton
             icon="ellipsis-horizontal"
-            label={translate('common.optionsFor', { name: group.name })}
+            label={translateMessage('common.optionsFor', { name: group.name })}
             onPress={openMenu}
           />
         </>
@@ -72,13 +72,13 @@ export function GroupHeader({ selectedTab, onSelectTab }: Props): ReactElement {
               id: 'players',
               icon: 'people-outline',
               selectedIcon: 'people',
-              label: translate('players.tab', { total: players.length }),
+              label: translateMessage('players.tab', { total: players.length }),
             },
             {
               id: 'teams',
               icon: 'shirt-outline',
               selectedIcon: 'shirt',
-              label: translate('teams.tab', { total: teams.length }),
+              label: translateMessage('teams.tab', { total: teams.length }),
             },
           ]}
           selectedId={selectedTab}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNameField } from '@/lib/hooks/useNameField';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_GROUP_NAME_LENGTH } from '@/lib/limits';
 import { closeSheet } from '@/store/useSheetStore';
 
@@ -31,8 +31,8 @@ export function GroupNameSheet({ title, submitLabel, initialName = '', hint, onS
       <SheetContent buttons={<Button label={submitLabel} onPress={submission.run} />}>
         <TextField
           {...nameField.inputProps}
-          label={translate('groups.nameLabel')}
-          placeholder={translate('groups.namePlaceholder')}
+          label={translateMessage('groups.nameLabel')}
+          placeholder={translateMessage('groups.namePlaceholder')}
           onSubmitEditing={submission.run}
           returnKeyType="done"
           selectTextOnFocus

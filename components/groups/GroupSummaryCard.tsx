@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 import { TeamColourStrip } from './TeamColourStrip';
 
@@ -17,8 +17,8 @@ export function GroupSummaryCard(): ReactElement {
       </Text>
       <Row gap="md">
         <Text variant="caption" color="textSecondary">
-          {translate('common.playerCount', { count: players.length })} ·{' '}
-          {translate('common.teamCount', { count: teams.length })}
+          {translateMessage('common.playerCount', { count: players.length })} ·{' '}
+          {translateMessage('common.teamCount', { count: teams.length })}
         </Text>
         <TeamColourStrip colours={teams.map((team) => team.colour)} />
       </Row>

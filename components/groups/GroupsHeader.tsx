@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Header } from '@/components/ui/Header';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { iconSizes, spacing } from '@/lib/theme/tokens';
 
 export function GroupsHeader({ children }: { children?: ReactNode }): ReactElement {
   return (
     <Header
-      title={translate('groups.title')}
+      title={translateMessage('groups.title')}
       leading={
         <View style={styles.brandMark}>
           <BrandMark size={iconSizes.xl} />

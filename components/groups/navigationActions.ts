@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
 import type { ButtonProps } from '@/components/ui/Button';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 
 // The actions that lead out of an empty or not-found state.
 
 export function buildGoToGroupsAction(): ButtonProps {
-  return { label: translate('goTo.groups'), onPress: () => router.dismissTo('/') };
+  return { label: translateMessage('goTo.groups'), onPress: () => router.dismissTo('/') };
 }
 
 export function buildGoToTabAction(groupId: string, tab: 'players' | 'teams'): ButtonProps {
-  return { label: translate(`goTo.${tab}`), onPress: () => router.dismissTo(getGroupPath(groupId, tab)) };
+  return { label: translateMessage(`goTo.${tab}`), onPress: () => router.dismissTo(getGroupPath(groupId, tab)) };
 }

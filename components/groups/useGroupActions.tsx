@@ -2,7 +2,7 @@ import type { MenuItem } from '@/components/ui/MenuSheet';
 import type { Group } from '@/lib/api/types';
 import { createGroup, deleteGroup, duplicateGroup, renameGroup } from '@/lib/db/groups';
 import { useDatabase } from '@/lib/hooks/useAccount';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
 
@@ -20,8 +20,8 @@ export function useGroupActions(): GroupActions {
   function openCreateSheet(): void {
     openSheet(
       <GroupNameSheet
-        title={translate('groups.createTitle')}
-        submitLabel={translate('groups.createSubmit')}
+        title={translateMessage('groups.createTitle')}
+        submitLabel={translateMessage('groups.createSubmit')}
         onSubmit={(name) => createGroup(database, name)}
       />,
     );
@@ -30,8 +30,8 @@ export function useGroupActions(): GroupActions {
   function openRenameSheet(group: Group): void {
     openSheet(
       <GroupNameSheet
-        title={translate('groups.renameTitle')}
-        submitLabel={translate('common.save')}
+        title={translateMessage('groups.renameTitle')}
+        submitLabel={translateMessage('common.save')}
         initialName={group.name}
         onSubmit={(name) => renameGroup(database, group.id, name)}
       />,
@@ -41,14 +41,14 @@ export function useGroupActions(): GroupActions {
   function openDuplicateSheet(group: Group, onLeave?: () => void): void {
     openSheet(
       <GroupNameSheet
-        title={translate('groups.duplicate')}
-        submitLabel={translate('groups.duplicateSubmit')}
-        initialName={translate('groups.duplicateName', { name: group.name })}
-        hint={translate('groups.duplicateHint')}
+        title={translateMessage('groups.duplicate')}
+        submitLabel={translateMessage('groups.duplicateSubmit')}
+        initialName={translateMessage('groups.duplicateName', { name: group.name })}
+        hint={translateMessage('groups.duplicateHint')}
         onSubmit={async (name) => {
           await duplicateGroup(database, group.id, name);
           onLeave?.();
-          showToast({ message: translate('groups.duplicated', { name }) });
+          showToast({ message: translateMessage('groups.duplicated', { name }) });
         }}
       />,
     );
@@ -57,16 +57,20 @@ export function useGroupActions(): GroupActions {
   async function moveToRecycleBin(group: Group, onLeave?: () => void): Promise<void> {
     onLeave?.();
     const undo = await deleteGroup(database, group.id);
-    showToast({ message: translate('groups.deleted', { name: group.name }), undo });
+    showToast({ message: translateMessage('groups.deleted', { name: group.name }), undo });
   }
 
   function listMenuItems(group: Group, onLeave?: () => void): MenuItem[] {
     return [
-      { icon: 'create-outline', label: translate('common.rename'), onPress: () => openRenameSheet(group) },
-      { icon: 'copy-outline', label: translate('groups.duplicate'), onPress: () => openDuplicateSheet(group, onLeave) },
+      { icon: 'create-outline', label: translateMessage('common.rename'), onPress: () => openRenameSheet(group) },
+      {
+        icon: 'copy-outline',
+        label: translateMessage('groups.duplicate'),
+        onPress: () => openDuplicateSheet(group, onLeave),
+      },
       {
         icon: 'trash-outline',
-        label: translate('groups.delete'),
+        label: translateMessage('groups.delete'),
         isDestructive: true,
         onPress: () => moveToRecycleBin(group, onLeave),
       },

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { ClassroomCourse } from '@/lib/api/types';
 import { useCourses } from '@/lib/hooks/useClassroomQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 import { ClassroomFailure } from './ClassroomFailure';
 
@@ -17,7 +17,7 @@ type Props = { onConnect: () => unknown; onSelect: (course: ClassroomCourse) => 
 
 export function CourseList({ onConnect, onSelect }: Props): ReactElement {
   const { data: courses, error, refetch } = useCourses();
-  const switchAccountAction = { label: translate('import.classroom.switchAccount'), onPress: onConnect };
+  const switchAccountAction = { label: translateMessage('import.classroom.switchAccount'), onPress: onConnect };
 
   if (error) return <ClassroomFailure error={error} onConnect={onConnect} onRetry={refetch} />;
   if (!courses) return <Skeleton />;
@@ -25,8 +25,8 @@ export function CourseList({ onConnect, onSelect }: Props): ReactElement {
     return (
       <EmptyState
         icon="school-outline"
-        title={translate('import.classroom.noCoursesTitle')}
-        message={translate('import.classroom.noCoursesMessage')}
+        title={translateMessage('import.classroom.noCoursesTitle')}
+        message={translateMessage('import.classroom.noCoursesMessage')}
         action={switchAccountAction}
       />
     );
@@ -35,13 +35,13 @@ export function CourseList({ onConnect, onSelect }: Props): ReactElement {
     <ScreenBody isNarrow>
       <GridList
         items={courses}
-        header={<SectionHeader title={translate('import.classroom.courses')} action={switchAccountAction} />}
+        header={<SectionHeader title={translateMessage('import.classroom.courses')} action={switchAccountAction} />}
         renderItem={(course) => (
           <Card>
             <LinkRow
               icon="school-outline"
               label={course.name}
-              value={course.isLastUsed ? translate('import.classroom.lastUsed') : undefined}
+              value={course.isLastUsed ? translateMessage('import.classroom.lastUsed') : undefined}
               onPress={() => onSelect(course)}
             />
           </Card>

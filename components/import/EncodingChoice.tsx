@@ -5,7 +5,7 @@ import { LinkRow } from '@/components/ui/ListRow';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { EncodingSample } from '@/lib/import/listEncodingSamples';
 
 export function EncodingChoice({
@@ -19,16 +19,16 @@ export function EncodingChoice({
     <ScreenBody isNarrow>
       <ScrollContent gap="xs">
         <Text role="heading" variant="cardTitle">
-          {translate('import.file.encodingTitle')}
+          {translateMessage('import.file.encodingTitle')}
         </Text>
-        <Text color="textSecondary">{translate('import.file.encodingMessage')}</Text>
+        <Text color="textSecondary">{translateMessage('import.file.encodingMessage')}</Text>
         {samples.map(({ encoding, sample }) => (
           <Card key={encoding}>
             <LinkRow label={sample} onPress={() => onSelect(encoding)} />
           </Card>
         ))}
         <Text variant="caption" color="textSecondary">
-          {translate('import.file.encodingFallback')}
+          {translateMessage('import.file.encodingFallback')}
         </Text>
       </ScrollContent>
     </ScreenBody>

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { TextButton } from '@/components/ui/TextButton';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { ReadOptions, Spreadsheet } from '@/lib/import/readSpreadsheet';
 import { DELIMITERS } from '@/lib/import/suggestDelimiter';
 
@@ -30,12 +30,12 @@ export function FileCard({
       <ListRow
         icon="document-text-outline"
         label={fileName}
-        description={translate('import.file.rowCount', { count: dataRowCount })}
-        accessory={<TextButton label={translate('import.file.change')} onPress={onChangeFile} />}
+        description={translateMessage('import.file.rowCount', { count: dataRowCount })}
+        accessory={<TextButton label={translateMessage('import.file.change')} onPress={onChangeFile} />}
       />
       {sheetName !== null && sheetNames.length > 1 && (
         <SelectRow
-          label={translate('import.file.sheet')}
+          label={translateMessage('import.file.sheet')}
           options={sheetNames.map((name) => ({ value: name, name }))}
           value={sheetName}
           onChange={(value) => onChangeOptions({ sheetName: value })}
@@ -43,10 +43,10 @@ export function FileCard({
       )}
       {delimiter !== null && (
         <SelectRow
-          label={translate('import.file.separator')}
+          label={translateMessage('import.file.separator')}
           options={DELIMITERS.map((value) => ({
             value,
-            name: translate(`import.file.separators.${delimiterNames[value]}`),
+            name: translateMessage(`import.file.separators.${delimiterNames[value]}`),
           }))}
           value={delimiter}
           onChange={(value) => onChangeOptions({ delimiter: value })}

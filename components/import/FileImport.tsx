@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRosterReading } from '@/lib/hooks/useRosterFile';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { ReadOptions } from '@/lib/import/readSpreadsheet';
 
 import { describeImportError } from './describeImportError';
@@ -27,11 +27,11 @@ export function FileImport({
         isError
         icon="document-outline"
         {...describeImportError(error)}
-        action={{ label: translate('import.file.chooseAnother'), onPress: onChangeFile }}
+        action={{ label: translateMessage('import.file.chooseAnother'), onPress: onChangeFile }}
       />
     );
   }
-  if (!reading) return <Skeleton message={translate('import.file.reading')} />;
+  if (!reading) return <Skeleton message={translateMessage('import.file.reading')} />;
   if ('encodingSamples' in reading) {
     return <EncodingChoice samples={reading.encodingSamples} onSelect={(encoding) => updateOptions({ encoding })} />;
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/lib/hooks/useAction';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 type Props = { playerCount: number; emptyHint: string; onImport: () => Promise<void> };
 
@@ -12,7 +12,11 @@ export function ImportActionBar({ playerCount, emptyHint, onImport }: Props): Re
   return (
     <ActionBar hint={playerCount === 0 && emptyHint}>
       <Button
-        label={playerCount === 0 ? translate('import.submitNone') : translate('import.submit', { count: playerCount })}
+        label={
+          playerCount === 0
+            ? translateMessage('import.submitNone')
+            : translateMessage('import.submit', { count: playerCount })
+        }
         disabled={playerCount === 0}
         isBusy={importAction.isRunning}
         onPress={importAction.run}

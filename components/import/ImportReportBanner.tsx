@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { SkippedRow } from '@/lib/import/selectNewPlayers';
 import { spacing } from '@/lib/theme/tokens';
 import { setImportReport, useImportStore } from '@/store/useImportStore';
@@ -15,11 +15,11 @@ import { describeSkipReason } from './PreviewRow';
 function showSkippedRows(skippedRows: SkippedRow[]): void {
   const items = skippedRows.map(({ rowNumber, name, reason }) => ({
     id: String(rowNumber),
-    name: name || translate('import.emptyRow'),
+    name: name || translateMessage('import.emptyRow'),
     description: describeSkipReason(reason),
-    value: translate('import.row', { number: rowNumber }),
+    value: translateMessage('import.row', { number: rowNumber }),
   }));
-  openSheet(<ListSheet title={translate('import.skipped')} items={items} />);
+  openSheet(<ListSheet title={translateMessage('import.skipped')} items={items} />);
 }
 
 export function ImportReportBanner({ groupId }: { groupId: string }): ReactElement | null {
@@ -32,13 +32,13 @@ export function ImportReportBanner({ groupId }: { groupId: string }): ReactEleme
     setImportReport(null);
     return undo();
   }
-  const message = `${translate('import.addedCount', { count: addedCount })}, ${translate('import.skippedCount', { count: skippedRows.length })}`;
+  const message = `${translateMessage('import.addedCount', { count: addedCount })}, ${translateMessage('import.skippedCount', { count: skippedRows.length })}`;
   return (
     <Banner tone="success" message={message} onDismiss={() => setImportReport(null)} style={styles.banner}>
       {skippedRows.length > 0 && (
-        <TextButton label={translate('import.seeSkipped')} onPress={() => showSkippedRows(skippedRows)} />
+        <TextButton label={translateMessage('import.seeSkipped')} onPress={() => showSkippedRows(skippedRows)} />
       )}
-      <TextButton label={translate('common.undo')} onPress={undoImport} />
+      <TextButton label={translateMessage('common.undo')} onPress={undoImport} />
     </Banner>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { SelectRow, type SelectOption } from '@/components/ui/SelectRow';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { isFilled } from '@/lib/import/cellValues';
 import { SAMPLE_ROW_COUNT } from '@/lib/import/limits';
 import { suggestColumnMapping, type ColumnMapping } from '@/lib/import/suggestColumnMapping';
@@ -20,7 +20,7 @@ function listColumnOptions(rows: string[][], headerRowIndex: number | null): Sel
   const sampleRows = rows.slice(firstDataIndex, firstDataIndex + 5);
   return (rows.at(0) ?? []).map((_cell, index) => ({
     value: index,
-    name: headers.at(index)?.trim() || translate('import.file.column', { number: index + 1 }),
+    name: headers.at(index)?.trim() || translateMessage('import.file.column', { number: index + 1 }),
     description: formatSample(sampleRows.map((row) => row[index])),
   }));
 }
@@ -28,17 +28,17 @@ function listColumnOptions(rows: string[][], headerRowIndex: number | null): Sel
 function listHeaderRowOptions(rows: string[][]): SelectOption<number | null>[] {
   const rowOptions = rows.slice(0, SAMPLE_ROW_COUNT).map((row, index) => ({
     value: index,
-    name: translate('import.row', { number: index + 1 }),
+    name: translateMessage('import.row', { number: index + 1 }),
     description: formatSample(row),
   }));
-  return [{ value: null, name: translate('import.file.noHeader') }, ...rowOptions];
+  return [{ value: null, name: translateMessage('import.file.noHeader') }, ...rowOptions];
 }
 
 type Props = { rows: string[][]; mapping: ColumnMapping; onChange: (mapping: ColumnMapping) => void };
 
 export function MappingCard({ rows, mapping, onChange }: Props): ReactElement {
   const columns: SelectOption<number | null>[] = [
-    { value: null, name: translate('import.file.noColumn') },
+    { value: null, name: translateMessage('import.file.noColumn') },
     ...listColumnOptions(rows, mapping.headerRowIndex),
   ];
   const [firstNameIndex = null, secondNameIndex = null] = mapping.nameColumnIndexes;
@@ -50,31 +50,31 @@ export function MappingCard({ rows, mapping, onChange }: Props): ReactElement {
   return (
     <Card>
       <SelectRow
-        label={translate('players.name')}
+        label={translateMessage('players.name')}
         options={columns}
         value={firstNameIndex}
         onChange={(index) => setNameColumns(index, secondNameIndex)}
       />
       <SelectRow
-        label={translate('import.file.secondNameColumn')}
+        label={translateMessage('import.file.secondNameColumn')}
         options={columns}
         value={secondNameIndex}
         onChange={(index) => setNameColumns(firstNameIndex, index)}
       />
       <SelectRow
-        label={translate('players.gender')}
+        label={translateMessage('players.gender')}
         options={columns}
         value={mapping.genderColumnIndex}
         onChange={(genderColumnIndex) => onChange({ ...mapping, genderColumnIndex })}
       />
       <SelectRow
-        label={translate('players.strength')}
+        label={translateMessage('players.strength')}
         options={columns}
         value={mapping.strengthColumnIndex}
         onChange={(strengthColumnIndex) => onChange({ ...mapping, strengthColumnIndex })}
       />
       <SelectRow
-        label={translate('import.file.headerRow')}
+        label={translateMessage('import.file.headerRow')}
         options={listHeaderRowOptions(rows)}
         value={mapping.headerRowIndex}
         onChange={(index) => onChange(suggestColumnMapping(rows, index))}

@@ -4,7 +4,7 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SelectionList } from '@/components/ui/SelectionList';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useImportPlayers } from '@/lib/hooks/useImportPlayers';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { selectNewPlayers } from '@/lib/import/selectNewPlayers';
 
 import { ImportActionBar } from './ImportActionBar';
@@ -35,7 +35,7 @@ export function NameSelection({ people, source, header }: Props): ReactElement {
       footer={
         <ImportActionBar
           playerCount={selection.players.length}
-          emptyHint={translate(selectedIds.size > 0 ? 'import.nothingNew' : 'import.chooseNames')}
+          emptyHint={translateMessage(selectedIds.size > 0 ? 'import.nothingNew' : 'import.chooseNames')}
           onImport={() => importPlayers(selection, source)}
         />
       }

@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { SkipReason } from '@/lib/import/selectNewPlayers';
 import { MAX_PLAYER_NAME_LENGTH } from '@/lib/limits';
 
 export function describeSkipReason(reason: SkipReason): string {
-  return translate(`import.skipReasons.${reason}`, { max: MAX_PLAYER_NAME_LENGTH });
+  return translateMessage(`import.skipReasons.${reason}`, { max: MAX_PLAYER_NAME_LENGTH });
 }
 
 type Props = {
@@ -23,9 +23,9 @@ export function PreviewRow({ name, skipReason, details, onToggle }: Props): Reac
   if (skipReason !== null && skipReason !== 'excluded') {
     return (
       <ListRow
-        label={name || translate('import.emptyRow')}
+        label={name || translateMessage('import.emptyRow')}
         description={describeSkipReason(skipReason)}
-        accessory={<Tag label={translate('import.skipped')} />}
+        accessory={<Tag label={translateMessage('import.skipped')} />}
       />
     );
   }

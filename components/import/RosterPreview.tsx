@@ -11,7 +11,7 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useImportPlayers } from '@/lib/hooks/useImportPlayers';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { parsePlayerRows } from '@/lib/import/parsePlayerRows';
 import { suggestColumnMapping } from '@/lib/import/suggestColumnMapping';
 import { spacing } from '@/lib/theme/tokens';
@@ -43,29 +43,33 @@ export function RosterPreview(fileProps: FileProps): ReactElement {
     <>
       {!selection && <Banner tone="error" message={describeImportError(result).message} style={styles.error} />}
       <FileCard {...fileProps} dataRowCount={rows.length - 1 - (mapping.headerRowIndex ?? -1)} />
-      {rows.length > 0 && <SectionHeader title={translate('import.file.columns')} />}
+      {rows.length > 0 && <SectionHeader title={translateMessage('import.file.columns')} />}
       <View style={styles.mapping}>
         {rows.length > 0 && <MappingCard rows={rows} mapping={mapping} onChange={setMapping} />}
 
         {unrecognizedGenderCount > 0 && (
           <Banner
             tone="warning"
-            message={translate('import.file.unknownGenders', { count: unrecognizedGenderCount })}
+            message={translateMessage('import.file.unknownGenders', { count: unrecognizedGenderCount })}
           />
         )}
         {unrecognizedStrengthCount > 0 && (
           <Banner
             tone="warning"
-            message={translate('import.file.unknownStrengths', { count: unrecognizedStrengthCount })}
+            message={translateMessage('import.file.unknownStrengths', { count: unrecognizedStrengthCount })}
           />
         )}
       </View>
       {selection && (
         <SectionHeader
           title={
-            hasHiddenRows ? translate('import.file.previewRows', { total: rowLimit }) : translate('import.file.allRows')
+            hasHiddenRows
+              ? translateMessage('import.file.previewRows', { total: rowLimit })
+              : translateMessage('import.file.allRows')
           }
-          action={hasHiddenRows && { label: translate('import.file.showAll'), onPress: () => setRowLimit(Infinity) }}
+          action={
+            hasHiddenRows && { label: translateMessage('import.file.showAll'), onPress: () => setRowLimit(Infinity) }
+          }
         />
       )}
     </>
@@ -78,7 +82,7 @@ export function RosterPreview(fileProps: FileProps): ReactElement {
         selection && (
           <ImportActionBar
             playerCount={selection.players.length}
-            emptyHint={translate('import.nothingNew')}
+            emptyHint={translateMessage('import.nothingNew')}
             onImport={() => importPlayers(selection, 'file')}
           />
         )

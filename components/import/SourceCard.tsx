@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { iconSizes, radii, sizes, spacing } from '@/lib/theme/tokens';
 
 type Props = {
@@ -18,8 +18,8 @@ type Props = {
 };
 
 export function SourceCard({ source, icon, colour, disabledReason, onPress }: Props): ReactElement {
-  const title = translate(`import.${source}.source`);
-  const description = translate(`import.${source}.description`);
+  const title = translateMessage(`import.${source}.source`);
+  const description = translateMessage(`import.${source}.description`);
   return (
     <Card>
       <Touchable

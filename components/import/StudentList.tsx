@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { useStudents } from '@/lib/hooks/useClassroomQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 import { ClassroomFailure } from './ClassroomFailure';
 import { NameSelection } from './NameSelection';
@@ -22,9 +22,9 @@ export function StudentList({ courseId, onConnect, onChangeCourse }: Props): Rea
     return (
       <EmptyState
         icon="people-outline"
-        title={translate('import.classroom.noStudentsTitle')}
-        message={translate('import.classroom.noStudentsMessage')}
-        action={{ label: translate('import.classroom.otherCourse'), onPress: onChangeCourse }}
+        title={translateMessage('import.classroom.noStudentsTitle')}
+        message={translateMessage('import.classroom.noStudentsMessage')}
+        action={{ label: translateMessage('import.classroom.otherCourse'), onPress: onChangeCourse }}
       />
     );
   }

@@ -5,7 +5,7 @@ import { setPlayersActive } from '@/lib/db/players';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { showToast } from '@/store/useToastStore';
 
 export function ActiveCountHeader(): ReactElement {
@@ -15,13 +15,16 @@ export function ActiveCountHeader(): ReactElement {
 
   const activation = useAction(async () => {
     const undo = await setPlayersActive(database, inactiveIds, true);
-    showToast({ message: translate('players.activated', { count: inactiveIds.length }), undo });
+    showToast({ message: translateMessage('players.activated', { count: inactiveIds.length }), undo });
   });
 
   return (
     <SectionHeader
-      title={translate('players.activeCount', { active: players.length - inactiveIds.length, total: players.length })}
-      action={inactiveIds.length > 0 && { label: translate('players.activateAll'), onPress: activation.run }}
+      title={translateMessage('players.activeCount', {
+        active: players.length - inactiveIds.length,
+        total: players.length,
+      })}
+      action={inactiveIds.length > 0 && { label: translateMessage('players.activateAll'), onPress: activation.run }}
     />
   );
 }

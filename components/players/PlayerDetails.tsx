@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Player } from '@/lib/api/types';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_STRENGTH, MIN_STRENGTH } from '@/lib/limits';
 import { createThemedStyles } from '@/lib/theme/theme';
 
@@ -14,8 +14,8 @@ export const strengthLevels = range(MIN_STRENGTH, MAX_STRENGTH + 1);
 type Props = Pick<Player, 'gender' | 'strength'>;
 
 export function describePlayerDetails({ gender, strength }: Props): string {
-  const strengthLabel = translate('players.strengthValue', { strength });
-  return gender === 'unset' ? strengthLabel : `${translate(`genders.${gender}`)}, ${strengthLabel}`;
+  const strengthLabel = translateMessage('players.strengthValue', { strength });
+  return gender === 'unset' ? strengthLabel : `${translateMessage(`genders.${gender}`)}, ${strengthLabel}`;
 }
 
 export function PlayerDetails({ gender, strength }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function PlayerDetails({ gender, strength }: Props): ReactElement {
     <Row>
       {gender !== 'unset' && (
         <Text variant="caption" color="textSecondary">
-          {translate(`genders.${gender}`)}
+          {translateMessage(`genders.${gender}`)}
         </Text>
       )}
       <View style={styles.bars}>

@@ -10,7 +10,7 @@ import { Fill, Row } from '@/components/ui/Row';
 import { NoMatches, SearchField } from '@/components/ui/SearchField';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useNameSearch } from '@/lib/hooks/useNameSearch';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { spacing } from '@/lib/theme/tokens';
 import { useImportStore } from '@/store/useImportStore';
@@ -37,12 +37,12 @@ export function PlayerList(): ReactElement {
     <>
       <Row gap="sm" style={styles.searchRow}>
         <Fill>
-          <SearchField label={translate('players.search')} query={query} onChange={setQuery} />
+          <SearchField label={translateMessage('players.search')} query={query} onChange={setQuery} />
         </Fill>
         <IconButton
           isFilled
           icon={hidesDetails ? 'eye-off-outline' : 'eye-outline'}
-          label={translate(hidesDetails ? 'players.showDetails' : 'players.hideDetails')}
+          label={translateMessage(hidesDetails ? 'players.showDetails' : 'players.hideDetails')}
           onPress={() => updatePreferences({ hidesPlayerDetails: !hidesDetails })}
         />
       </Row>
@@ -51,8 +51,8 @@ export function PlayerList(): ReactElement {
           <Card>
             <LinkRow
               icon="git-compare-outline"
-              label={translate('rules.title')}
-              value={translate('rules.pairCount', { count: rules.length })}
+              label={translateMessage('rules.title')}
+              value={translateMessage('rules.pairCount', { count: rules.length })}
               onPress={() => router.navigate(getGroupPath(group.id, 'rules'))}
             />
           </Card>

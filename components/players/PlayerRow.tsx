@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Player } from '@/lib/api/types';
 import { useTogglePlayerActive } from '@/lib/hooks/useOptimisticEdits';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
@@ -25,7 +25,7 @@ export function PlayerRow({ player, showsDetails }: { player: Player; showsDetai
   const styles = useStyles();
   const toggleActive = useTogglePlayerActive();
   const { name, active } = player;
-  const editLabel = translate('players.editNamed', { name });
+  const editLabel = translateMessage('players.editNamed', { name });
 
   return (
     <Card style={styles.row}>
@@ -48,7 +48,7 @@ export function PlayerRow({ player, showsDetails }: { player: Player; showsDetai
       </Touchable>
       <Touchable
         role="switch"
-        aria-label={translate('players.activeToggle', { name })}
+        aria-label={translateMessage('players.activeToggle', { name })}
         aria-checked={active}
         onPress={() => toggleActive(player)}
         style={styles.switch}

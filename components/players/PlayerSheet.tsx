@@ -11,7 +11,7 @@ import { addPlayers, deletePlayer, updatePlayer } from '@/lib/db/players';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNameField } from '@/lib/hooks/useNameField';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { DEFAULT_STRENGTH, MAX_PLAYER_NAME_LENGTH } from '@/lib/limits';
 import { closeSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
@@ -36,7 +36,7 @@ export function PlayerSheet({ groupId, player }: { groupId: string; player?: Pla
       return closeSheet();
     }
     await addPlayers(database, groupId, [{ ...fields, source: 'manual' }]);
-    showToast({ message: translate('players.added', { name: fields.name }) });
+    showToast({ message: translateMessage('players.added', { name: fields.name }) });
     nameField.setName('');
     setGender('unset');
     setStrength(DEFAULT_STRENGTH);
@@ -45,11 +45,11 @@ export function PlayerSheet({ groupId, player }: { groupId: string; player?: Pla
   const deletion = useAction(async ({ id, name }: Player) => {
     const undo = await deletePlayer(database, id);
     closeSheet();
-    showToast({ message: translate('players.deleted', { name }), undo });
+    showToast({ message: translateMessage('players.deleted', { name }), undo });
   });
 
   return (
-    <Sheet title={translate(player ? 'players.edit' : 'players.addTitle')} hasUnsavedInput={nameField.isDirty}>
+    <Sheet title={translateMessage(player ? 'players.edit' : 'players.addTitle')} hasUnsavedInput={nameField.isDirty}>
       <SheetContent
         buttons={
           <>
@@ -57,17 +57,17 @@ export function PlayerSheet({ groupId, player }: { groupId: string; player?: Pla
               <Button
                 variant="danger"
                 icon="trash-outline"
-                label={translate('players.delete')}
+                label={translateMessage('players.delete')}
                 onPress={() => deletion.run(player)}
               />
             )}
-            <Button label={translate(player ? 'common.save' : 'players.addSubmit')} onPress={submission.run} />
+            <Button label={translateMessage(player ? 'common.save' : 'players.addSubmit')} onPress={submission.run} />
           </>
         }
       >
         <TextField
           {...nameField.inputProps}
-          label={translate('players.name')}
+          label={translateMessage('players.name')}
           onSubmitEditing={submission.run}
           submitBehavior="submit"
           blurOnSubmit={false}
@@ -75,18 +75,18 @@ export function PlayerSheet({ groupId, player }: { groupId: string; player?: Pla
           autoCapitalize="words"
           autoFocus={!player}
         />
-        <Field label={translate('players.gender')}>
+        <Field label={translateMessage('players.gender')}>
           <SegmentedControl
-            label={translate('players.gender')}
+            label={translateMessage('players.gender')}
             options={genders}
             value={gender}
-            getOptionLabel={(option) => translate(`genders.${option}`)}
+            getOptionLabel={(option) => translateMessage(`genders.${option}`)}
             onChange={setGender}
           />
         </Field>
-        <Field label={translate('players.strength')}>
+        <Field label={translateMessage('players.strength')}>
           <SegmentedControl
-            label={translate('players.strength')}
+            label={translateMessage('players.strength')}
             options={strengthLevels}
             value={strength}
             getOptionLabel={String}

@@ -11,7 +11,7 @@ import { deleteRule } from '@/lib/db/rules';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useSaveRules } from '@/lib/hooks/useSaveRules';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import type { DescribedRule } from '@/lib/teams/describeRules';
 import { spacing } from '@/lib/theme/tokens';
 import { showToast } from '@/store/useToastStore';
@@ -24,7 +24,7 @@ export function RuleCard({ rule }: { rule: DescribedRule }): ReactElement {
   const database = useDatabase();
   const saveRules = useSaveRules();
   const removal = useAction(async () =>
-    showToast({ message: translate('rules.removed'), undo: await deleteRule(database, rule.id) }),
+    showToast({ message: translateMessage('rules.removed'), undo: await deleteRule(database, rule.id) }),
   );
 
   return (
@@ -37,7 +37,7 @@ export function RuleCard({ rule }: { rule: DescribedRule }): ReactElement {
         <IconButton
           icon="trash-outline"
           color="textSecondary"
-          label={translate('rules.remove', { pair: rule.name })}
+          label={translateMessage('rules.remove', { pair: rule.name })}
           onPress={removal.run}
         />
       </Row>
@@ -46,7 +46,7 @@ export function RuleCard({ rule }: { rule: DescribedRule }): ReactElement {
         kind={rule.kind}
         onChange={(kind) => saveRules([rule.playerAId, rule.playerBId], kind)}
       />
-      {rule.isContradicted && <Banner tone="warning" message={translate('rules.contradictionShort')} />}
+      {rule.isContradicted && <Banner tone="warning" message={translateMessage('rules.contradictionShort')} />}
     </Card>
   );
 }

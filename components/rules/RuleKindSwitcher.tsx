@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { RuleKind } from '@/lib/api/types';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const ruleKinds: RuleKind[] = ['apart', 'together'];
 
@@ -14,7 +14,7 @@ export function RuleKindSwitcher({ label, kind, onChange }: Props): ReactElement
       label={label}
       options={ruleKinds}
       value={kind}
-      getOptionLabel={(option) => translate(`rules.${option}`)}
+      getOptionLabel={(option) => translateMessage(`rules.${option}`)}
       onChange={onChange}
     />
   );

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useSignOut } from '@/lib/hooks/useSignOut';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
 
@@ -19,9 +19,9 @@ export function AccountCard(): ReactElement {
     if (pendingCount === 0) return signOut();
     openSheet(
       <ConfirmSheet
-        title={translate('settings.signOutPendingTitle')}
-        message={translate('settings.signOutPending', { count: pendingCount, email })}
-        confirmLabel={translate('settings.signOut')}
+        title={translateMessage('settings.signOutPendingTitle')}
+        message={translateMessage('settings.signOutPending', { count: pendingCount, email })}
+        confirmLabel={translateMessage('settings.signOut')}
         onConfirm={signOut}
       />,
     );
@@ -30,11 +30,13 @@ export function AccountCard(): ReactElement {
   function confirmAccountDeletion(): void {
     openSheet(
       <ConfirmSheet
-        title={translate('settings.deleteAccountTitle')}
-        message={translate('settings.deleteAccountMessage', { email })}
-        confirmLabel={translate('settings.deleteAccount')}
+        title={translateMessage('settings.deleteAccountTitle')}
+        message={translateMessage('settings.deleteAccountMessage', { email })}
+        confirmLabel={translateMessage('settings.deleteAccount')}
         onConfirm={() =>
-          deleteAccount().catch(() => showToast({ message: translate('settings.deleteAccountFailed'), tone: 'error' }))
+          deleteAccount().catch(() =>
+            showToast({ message: translateMessage('settings.deleteAccountFailed'), tone: 'error' }),
+          )
         }
       />,
     );
@@ -45,12 +47,12 @@ export function AccountCard(): ReactElement {
       <ListRow icon="person-circle-outline" label={email} />
       <ListRow
         icon="log-out-outline"
-        label={translate(signOutRequest.isRunning ? 'settings.signingOut' : 'settings.signOut')}
+        label={translateMessage(signOutRequest.isRunning ? 'settings.signingOut' : 'settings.signOut')}
         onPress={signOutRequest.run}
       />
       <ListRow
         icon="close-circle-outline"
-        label={translate('settings.deleteAccount')}
+        label={translateMessage('settings.deleteAccount')}
         isDestructive
         onPress={confirmAccountDeletion}
       />

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useIsClassroomConnected } from '@/lib/hooks/useClassroomQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { showToast } from '@/store/useToastStore';
 
 export function ClassroomRow(): ReactElement {
@@ -13,19 +13,23 @@ export function ClassroomRow(): ReactElement {
   const disconnection = useAction(async () => {
     await classroom.disconnectAccount();
     await refetch();
-    showToast({ message: translate('settings.classroomDisconnected') });
+    showToast({ message: translateMessage('settings.classroomDisconnected') });
   });
 
   if (!isConnected) {
     return (
       <ListRow
         icon="school-outline"
-        label={translate('import.classroom.source')}
-        description={translate('settings.classroomNotConnected')}
+        label={translateMessage('import.classroom.source')}
+        description={translateMessage('settings.classroomNotConnected')}
       />
     );
   }
   return (
-    <ListRow icon="school-outline" label={translate('settings.disconnectClassroom')} onPress={disconnection.run} />
+    <ListRow
+      icon="school-outline"
+      label={translateMessage('settings.disconnectClassroom')}
+      onPress={disconnection.run}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { purgeGroup, restoreGroup, type GroupSummary } from '@/lib/db/groups';
 import { useDatabase } from '@/lib/hooks/useAccount';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { formatDate } from '@/lib/i18n/dates';
 import { countDaysUntilPurge } from '@/lib/recycleBin';
 import { openSheet } from '@/store/useSheetStore';
@@ -19,22 +19,24 @@ export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; 
   const database = useDatabase();
   const { id, name } = group;
   const details = [
-    translate('recycleBin.deletedOn', { date: formatDate(new Date(group.deletedAt ?? currentTime), 'dayAndMonth') }),
-    translate('common.playerCount', { count: group.playerCount }),
-    translate('common.teamCount', { count: group.teamCount }),
+    translateMessage('recycleBin.deletedOn', {
+      date: formatDate(new Date(group.deletedAt ?? currentTime), 'dayAndMonth'),
+    }),
+    translateMessage('common.playerCount', { count: group.playerCount }),
+    translateMessage('common.teamCount', { count: group.teamCount }),
   ];
 
   async function handleRestore(): Promise<void> {
     await restoreGroup(database, id);
-    showToast({ message: translate('recycleBin.restored', { name }) });
+    showToast({ message: translateMessage('recycleBin.restored', { name }) });
   }
 
   function confirmPurge(): void {
     openSheet(
       <ConfirmSheet
-        title={translate('recycleBin.purgeTitle')}
-        message={translate('recycleBin.purgeMessage', { name })}
-        confirmLabel={translate('recycleBin.purge')}
+        title={translateMessage('recycleBin.purgeTitle')}
+        message={translateMessage('recycleBin.purgeMessage', { name })}
+        confirmLabel={translateMessage('recycleBin.purge')}
         onConfirm={() => purgeGroup(database, id)}
       />,
     );
@@ -54,15 +56,15 @@ export function DeletedGroupCard({ group, currentTime }: { group: GroupSummary; 
         <Tag
           icon="hourglass-outline"
           iconColor="accentText"
-          label={translate('recycleBin.daysLeft', { count: countDaysUntilPurge(group.purgeAt, currentTime) })}
+          label={translateMessage('recycleBin.daysLeft', { count: countDaysUntilPurge(group.purgeAt, currentTime) })}
         />
       </Row>
       <Row gap="sm" wraps>
-        <Button variant="danger" label={translate('recycleBin.purge')} onPress={confirmPurge} />
+        <Button variant="danger" label={translateMessage('recycleBin.purge')} onPress={confirmPurge} />
         <Button
           variant="secondary"
 
-          label={translate('recycleBin.restore')}
+          label={translateMessage('recycleBin.restore')}
           onPress={handleRestore}
         />
       </Row>

@@ -10,26 +10,26 @@ import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { CODE_LENGTH, type SignInFlow } from '@/lib/hooks/useSignIn';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
   useAndroidBackButton(flow.returnToEmail);
   return (
     <>
-      <Header title={translate('signIn.codeTitle')} onBack={flow.returnToEmail} />
+      <Header title={translateMessage('signIn.codeTitle')} onBack={flow.returnToEmail} />
       <ScreenBody
         isNarrow
         footer={
           <ActionBar>
-            <Button label={translate('signIn.submit')} isBusy={flow.isBusy} onPress={flow.submitCode} />
+            <Button label={translateMessage('signIn.submit')} isBusy={flow.isBusy} onPress={flow.submitCode} />
           </ActionBar>
         }
       >
         <ScrollContent gap="md">
-          <Text color="textSecondary">{translate('signIn.codeSent', { email: flow.email.trim() })}</Text>
+          <Text color="textSecondary">{translateMessage('signIn.codeSent', { email: flow.email.trim() })}</Text>
           <TextField
             isNumeric
-            label={translate('signIn.codeLabel')}
+            label={translateMessage('signIn.codeLabel')}
             placeholder={'·'.repeat(CODE_LENGTH)}
             value={flow.code}
             onChangeText={flow.changeCode}
@@ -38,7 +38,7 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
             autoComplete="one-time-code"
             autoFocus
           />
-          <TextButton icon="refresh" label={translate('signIn.resend')} onPress={flow.requestCode} />
+          <TextButton icon="refresh" label={translateMessage('signIn.resend')} onPress={flow.requestCode} />
         </ScrollContent>
       </ScreenBody>
     </>

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import type { SignInFlow } from '@/lib/hooks/useSignIn';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 import { useSessionStore } from '@/store/useSessionStore';
 
@@ -28,7 +28,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
       footer={
         <ActionBar>
           <Button
-            label={translate('signIn.sendCode')}
+            label={translateMessage('signIn.sendCode')}
             icon="mail-outline"
             isBusy={flow.isBusy}
             onPress={flow.requestCode}
@@ -42,18 +42,18 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
             <>
               <BrandMark size={height / 7} />
               <Text role="heading" variant="display" isCentered>
-                {translate('common.appName')}
+                {translateMessage('common.appName')}
               </Text>
               <Text color="textSecondary" isCentered style={styles.tagline}>
-                {translate('signIn.tagline')}
+                {translateMessage('signIn.tagline')}
               </Text>
             </>
           )}
         </View>
-        {hasSessionExpired && <Banner tone="info" message={translate('signIn.sessionExpired')} />}
+        {hasSessionExpired && <Banner tone="info" message={translateMessage('signIn.sessionExpired')} />}
         <TextField
-          label={translate('signIn.emailLabel')}
-          placeholder={translate('signIn.emailPlaceholder')}
+          label={translateMessage('signIn.emailLabel')}
+          placeholder={translateMessage('signIn.emailPlaceholder')}
           value={flow.email}
           onChangeText={flow.changeEmail}
           onSubmitEditing={flow.requestCode}
@@ -66,10 +66,10 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
         <Row gap="md">
           <Fill>
             <Text variant="caption" color="textSecondary">
-              {translate('signIn.emailHint')}
+              {translateMessage('signIn.emailHint')}
             </Text>
           </Fill>
-          <TextButton label={translate('privacy.title')} onPress={() => router.navigate('/privacy')} />
+          <TextButton label={translateMessage('privacy.title')} onPress={() => router.navigate('/privacy')} />
         </Row>
       </ScrollContent>
     </ScreenBody>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { openSheet } from '@/store/useSheetStore';
@@ -17,9 +17,9 @@ export function SyncButton(): ReactElement {
   const styles = useStyles();
   const { state, pendingCount } = useSyncStore((store) => store.status);
   const { name, color } = syncStateIcons[state];
-  const stateLabel = translate('sync.buttonLabel', { state: translate(`sync.titles.${state}`) });
+  const stateLabel = translateMessage('sync.buttonLabel', { state: translateMessage(`sync.titles.${state}`) });
   const label =
-    pendingCount > 0 ? `${stateLabel}, ${translate('sync.pendingCount', { count: pendingCount })}` : stateLabel;
+    pendingCount > 0 ? `${stateLabel}, ${translateMessage('sync.pendingCount', { count: pendingCount })}` : stateLabel;
 
   return (
     <View>

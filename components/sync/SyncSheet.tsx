@@ -8,7 +8,7 @@ import { Sheet, SheetContent } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { iconSizes } from '@/lib/theme/tokens';
 import { useSyncStore } from '@/store/useSyncStore';
 
@@ -24,12 +24,12 @@ export function SyncSheet(): ReactElement {
   const { state, pendingCount } = useSyncStore((store) => store.status);
   const manualSync = useAction(useAccount().syncEngine.syncNow);
   return (
-    <Sheet title={translate(`sync.titles.${state}`)}>
+    <Sheet title={translateMessage(`sync.titles.${state}`)}>
       <SheetContent
         buttons={
           <Button
             icon="sync"
-            label={translate('sync.syncNow')}
+            label={translateMessage('sync.syncNow')}
             isBusy={manualSync.isRunning}
             onPress={manualSync.run}
           />
@@ -38,10 +38,12 @@ export function SyncSheet(): ReactElement {
         <Row gap="md">
           <Icon {...syncStateIcons[state]} size={iconSizes.xl} />
           <Fill>
-            <Text color="textSecondary">{translate(`sync.messages.${state}`)}</Text>
+            <Text color="textSecondary">{translateMessage(`sync.messages.${state}`)}</Text>
           </Fill>
         </Row>
-        {pendingCount > 0 && <Banner tone="info" message={translate('sync.pendingCount', { count: pendingCount })} />}
+        {pendingCount > 0 && (
+          <Banner tone="info" message={translateMessage('sync.pendingCount', { count: pendingCount })} />
+        )}
       </SheetContent>
     </Sheet>
   );

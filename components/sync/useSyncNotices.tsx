@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet, SheetContent } from '@/components/ui/Sheet';
-import { formatNameList, translate } from '@/lib/i18n';
+import { formatNameList, translateMessage } from '@/lib/i18n';
 import type { SyncNotice } from '@/lib/sync';
 import { closeSheet, openSheet, useIsSheetOpen } from '@/store/useSheetStore';
 import { clearSyncNotices, useSyncStore } from '@/store/useSyncStore';
@@ -11,10 +11,10 @@ import { clearSyncNotices, useSyncStore } from '@/store/useSyncStore';
 const MAX_LISTED_NAMES = 10;
 
 function describeNotice(notice: SyncNotice): string {
-  if (notice.kind === 'groupPurged') return translate('sync.groupPurged', { name: notice.groupName });
-  const summary = translate('sync.changesRejected', { count: notice.changeCount });
+  if (notice.kind === 'groupPurged') return translateMessage('sync.groupPurged', { name: notice.groupName });
+  const summary = translateMessage('sync.changesRejected', { count: notice.changeCount });
   if (notice.names.length === 0) return summary;
-  return `${summary} ${translate('sync.affectedNames', { names: formatNameList(notice.names, MAX_LISTED_NAMES) })}`;
+  return `${summary} ${translateMessage('sync.affectedNames', { names: formatNameList(notice.names, MAX_LISTED_NAMES) })}`;
 }
 
 function dismissNotices(): void {
@@ -25,8 +25,8 @@ function dismissNotices(): void {
 function NoticeSheet(): ReactElement {
   const notices = useSyncStore((store) => store.notices);
   return (
-    <Sheet title={translate('sync.noticeTitle')} onDismiss={dismissNotices}>
-      <SheetContent buttons={<Button label={translate('common.ok')} onPress={dismissNotices} />}>
+    <Sheet title={translateMessage('sync.noticeTitle')} onDismiss={dismissNotices}>
+      <SheetContent buttons={<Button label={translateMessage('common.ok')} onPress={dismissNotices} />}>
         {notices.map((notice, index) => (
           <Banner key={index} tone="warning" message={describeNotice(notice)} />
         ))}

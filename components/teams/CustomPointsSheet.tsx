@@ -6,7 +6,7 @@ import { Sheet, SheetContent } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { parseWholeNumber, validateOptionalText } from '@/lib/forms';
 import { useAction } from '@/lib/hooks/useAction';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_POINT_DELTA, MAX_REASON_LENGTH } from '@/lib/limits';
 import { closeSheet } from '@/store/useSheetStore';
 
@@ -31,25 +31,28 @@ export function CustomPointsSheet({ initialReason, onSubmit }: Props): ReactElem
   const submission = useAction(async () => {
     const amount = parseWholeNumber(amountText);
     const isInRange = amount >= 1 && amount <= MAX_POINT_DELTA;
-    if (!isInRange) return setAmountError(translate('points.invalidAmount', { max: MAX_POINT_DELTA }));
+    if (!isInRange) return setAmountError(translateMessage('points.invalidAmount', { max: MAX_POINT_DELTA }));
     if (reasonError) return;
     await onSubmit(operation === 'add' ? amount : -amount, reason);
     closeSheet();
   });
 
   return (
-    <Sheet title={translate('points.customTitle')} hasUnsavedInput={amountText !== '' || reason !== initialReason}>
-      <SheetContent buttons={<Button label={translate(`points.${operation}Submit`)} onPress={submission.run} />}>
+    <Sheet
+      title={translateMessage('points.customTitle')}
+      hasUnsavedInput={amountText !== '' || reason !== initialReason}
+    >
+      <SheetContent buttons={<Button label={translateMessage(`points.${operation}Submit`)} onPress={submission.run} />}>
         <SegmentedControl
-          label={translate('points.signLabel')}
+          label={translateMessage('points.signLabel')}
           options={operations}
           value={operation}
-          getOptionLabel={(option) => translate(`points.${option}`)}
+          getOptionLabel={(option) => translateMessage(`points.${option}`)}
           onChange={setOperation}
         />
         <TextField
           isNumeric
-          label={translate('points.amount')}
+          label={translateMessage('points.amount')}
           value={amountText}
           onChangeText={changeAmount}
           onSubmitEditing={submission.run}
@@ -57,8 +60,8 @@ export function CustomPointsSheet({ initialReason, onSubmit }: Props): ReactElem
           autoFocus
         />
         <TextField
-          label={translate('points.reason')}
-          placeholder={translate('points.reasonPlaceholder')}
+          label={translateMessage('points.reason')}
+          placeholder={translateMessage('points.reasonPlaceholder')}
           value={reason}
           onChangeText={setReason}
           onSubmitEditing={submission.run}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { HistoryEntry } from '@/lib/db/pointEntries';
-import { formatNumber, translate } from '@/lib/i18n';
+import { formatNumber, translateMessage } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -22,7 +22,7 @@ export function HistoryRow({
     <Row
       accessible
       role="group"
-      aria-label={translate('points.entry', { delta: signedDelta, description, total: runningTotal })}
+      aria-label={translateMessage('points.entry', { delta: signedDelta, description, total: runningTotal })}
       style={styles.row}
     >
       <Text variant="score" color={delta > 0 ? 'success' : 'danger'} style={styles.delta}>

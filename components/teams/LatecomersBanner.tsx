@@ -7,7 +7,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { formatNameList, translate } from '@/lib/i18n';
+import { formatNameList, translateMessage } from '@/lib/i18n';
 import { attachMembers, listUnassignedPlayers } from '@/lib/teams/members';
 
 const MAX_ANNOUNCED_LATECOMERS = 3;
@@ -24,7 +24,7 @@ export function LatecomersBanner(): ReactElement | null {
       (index) => teams[index],
     );
     const messages = latecomers.map(({ name }, index) =>
-      translate('teams.latecomerAdded', { name, team: joinedTeams[index].name }),
+      translateMessage('teams.latecomerAdded', { name, team: joinedTeams[index].name }),
     );
     return commitAssignments(
       latecomers.map(({ id }, index) => ({ playerId: id, teamId: joinedTeams[index].id })),
@@ -34,8 +34,8 @@ export function LatecomersBanner(): ReactElement | null {
 
   if (latecomers.length === 0) return null;
   return (
-    <Banner tone="info" message={translate('teams.latecomers', { count: latecomers.length })}>
-      <TextButton label={translate('teams.addLatecomers')} onPress={assignment.run} />
+    <Banner tone="info" message={translateMessage('teams.latecomers', { count: latecomers.length })}>
+      <TextButton label={translateMessage('teams.addLatecomers')} onPress={assignment.run} />
     </Banner>
   );
 }

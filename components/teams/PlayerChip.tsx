@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { Player } from '@/lib/api/types';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { formatPlayerName } from '@/lib/teams/members';
 
 type Props = { player: Player; onPress: (player: Player) => void; style?: StyleProp<ViewStyle> };
@@ -13,7 +13,7 @@ export function PlayerChip({ player, onPress, style }: Props): ReactElement {
     <Chip
       label={formatPlayerName(player)}
       isMuted={!player.active}
-      accessibilityHint={translate('teams.chipHint')}
+      accessibilityHint={translateMessage('teams.chipHint')}
       onPress={() => onPress(player)}
       style={style}
     />

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Player, Team } from '@/lib/api/types';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { formatPlayerName } from '@/lib/teams/members';
 import { usePalette } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
@@ -30,8 +30,8 @@ export function PlayerTeamList({ onPressPlayer }: Props): ReactElement {
     return (
       <EmptyState
         icon="people-outline"
-        title={translate('players.emptyTitle')}
-        message={translate('players.emptyMessage')}
+        title={translateMessage('players.emptyTitle')}
+        message={translateMessage('players.emptyMessage')}
       />
     );
   }
@@ -53,7 +53,7 @@ export function PlayerTeamList({ onPressPlayer }: Props): ReactElement {
 function PlayerTeamRow({ player, team, onPressPlayer }: Props & { player: Player; team?: Team }): ReactElement {
   const palette = usePalette();
   const playerName = formatPlayerName(player);
-  const teamName = team?.name ?? translate('teams.unassigned');
+  const teamName = team?.name ?? translateMessage('teams.unassigned');
   const containerProps = { 'aria-label': `${playerName}, ${teamName}`, style: styles.container };
 
   const card = (

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { radii, spacing, typography } from '@/lib/theme/tokens';
 
@@ -25,11 +25,11 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const isWide = width / fontScale > WIDE_BADGE_WIDTH;
   const titleSize = typography[isWide || fontScale > 1 ? 'screenTitle' : 'cardTitle'].fontSize;
-  const playerCountLabel = translate('common.playerCount', { count: memberCount });
+  const playerCountLabel = translateMessage('common.playerCount', { count: memberCount });
   const summary = [
     team.name,
-    translate('common.pointCount', { count: team.points }),
-    isLeader && translate('teams.leader'),
+    translateMessage('common.pointCount', { count: team.points }),
+    isLeader && translateMessage('teams.leader'),
     playerCountLabel,
     memberNames,
   ];
@@ -74,12 +74,12 @@ export function TeamBadge({ team, memberCount, memberNames, isLeader, width }: P
       <Row>
         <PointButton
           icon="remove"
-          accessibleLabel={translate('points.removeOne', { team: team.name })}
+          accessibleLabel={translateMessage('points.removeOne', { team: team.name })}
           onPress={() => addPoints(team, -1)}
         />
         <PointButton
           icon="add"
-          accessibleLabel={translate('points.addOne', { team: team.name })}
+          accessibleLabel={translateMessage('points.addOne', { team: team.name })}
           onPress={() => addPoints(team, 1)}
         />
       </Row>

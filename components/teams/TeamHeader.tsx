@@ -7,7 +7,7 @@ import type { Team } from '@/lib/api/types';
 import { deleteTeam } from '@/lib/db/teams';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useGoBack } from '@/lib/hooks/useGoBack';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { closeSheet, openSheet } from '@/store/useSheetStore';
 import { showToast } from '@/store/useToastStore';
 
@@ -21,7 +21,7 @@ export function TeamHeader({ team }: { team: Team }): ReactElement {
     closeSheet();
     goBack();
     const undo = await deleteTeam(database, team.id);
-    showToast({ message: translate('teams.deleted', { name: team.name }), undo });
+    showToast({ message: translateMessage('teams.deleted', { name: team.name }), undo });
   }
 
   return (
@@ -32,7 +32,7 @@ export function TeamHeader({ team }: { team: Team }): ReactElement {
           <SyncButton />
           <IconButton
             icon="create-outline"
-            label={translate('teams.edit')}
+            label={translateMessage('teams.edit')}
             onPress={() => openSheet(<TeamSheet team={team} onDelete={handleDelete} />)}
           />
         </>

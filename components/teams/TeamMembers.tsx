@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { formatPlayerName } from '@/lib/teams/members';
 import { openSheet } from '@/store/useSheetStore';
@@ -21,7 +21,7 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactElement {
   const { group, players } = useGroupContent();
   const openPlayerMenu = usePlayerMenu();
   const members = players.filter((player) => player.teamId === teamId);
-  const title = translate('teams.memberCount', { count: members.length });
+  const title = translateMessage('teams.memberCount', { count: members.length });
 
   function showAllMembers(): void {
     const items = members.map((player) => ({ id: player.id, name: formatPlayerName(player), player }));
@@ -34,11 +34,11 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactElement {
         title={title}
         action={{
           icon: 'person-add-outline',
-          label: translate('teams.addMembers'),
+          label: translateMessage('teams.addMembers'),
           onPress: () => router.navigate(getGroupPath(group.id, `team/${teamId}/members`)),
         }}
       />
-      {members.length === 0 && <Text color="textSecondary">{translate('teams.noMembers')}</Text>}
+      {members.length === 0 && <Text color="textSecondary">{translateMessage('teams.noMembers')}</Text>}
       <Row wraps>
         {members.slice(0, MAX_CHIP_COUNT).map((player) => (
           <PlayerChip key={player.id} player={player} onPress={openPlayerMenu} />
@@ -47,7 +47,7 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactElement {
           <Chip
             icon="add"
             isMuted
-            label={translate('teams.moreMembers', { remaining: members.length - MAX_CHIP_COUNT })}
+            label={translateMessage('teams.moreMembers', { remaining: members.length - MAX_CHIP_COUNT })}
             onPress={showAllMembers}
           />
         )}

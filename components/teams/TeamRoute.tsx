@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { TeamWithPoints } from '@/lib/db/teams';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 /** The screen of a route with a `teamId` parameter. It renders `children` for as long as that team exists. */
 export function TeamRoute({ children }: { children: (team: TeamWithPoints) => ReactElement }): ReactElement {
@@ -20,8 +20,8 @@ export function TeamRoute({ children }: { children: (team: TeamWithPoints) => Re
       ) : (
         <EmptyState
           icon="shirt-outline"
-          title={translate('errors.teamMissingTitle')}
-          message={translate('errors.teamMissingMessage')}
+          title={translateMessage('errors.teamMissingTitle')}
+          message={translateMessage('errors.teamMissingMessage')}
           action={buildGoToTabAction(group.id, 'teams')}
         />
       )}

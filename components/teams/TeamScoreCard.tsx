@@ -11,7 +11,7 @@ import { validateOptionalText } from '@/lib/forms';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useAddPoints } from '@/lib/hooks/useOptimisticEdits';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_REASON_LENGTH } from '@/lib/limits';
 import { describeStanding, getStanding } from '@/lib/teams/ranking';
 import { radii, spacing } from '@/lib/theme/tokens';
@@ -29,7 +29,7 @@ export function TeamScoreCard({ team }: { team: TeamWithPoints }): ReactElement 
   const reasonError = validateOptionalText(reason, MAX_REASON_LENGTH);
 
   const standing = describeStanding(getStanding(team, teams));
-  const scoreLabel = `${translate('common.pointCount', { count: team.points })}, ${standing}`;
+  const scoreLabel = `${translateMessage('common.pointCount', { count: team.points })}, ${standing}`;
   useAnnouncement(scoreLabel);
 
   async function submitPoints(delta: number, entryReason: string): Promise<void> {
@@ -49,31 +49,31 @@ export function TeamScoreCard({ team }: { team: TeamWithPoints }): ReactElement 
             maxFontSize={Math.min(124, windowHeight / 5)}
           />
           <Text variant="bodyStrong" color="onFill" isCentered>
-            {translate('points.unit', { count: team.points })} · {standing}
+            {translateMessage('points.unit', { count: team.points })} · {standing}
           </Text>
         </View>
         <Row>
           <PointButton
             label="−1"
-            accessibleLabel={translate('points.removeOne', { team: team.name })}
+            accessibleLabel={translateMessage('points.removeOne', { team: team.name })}
             onPress={() => submitPoints(-1, reason)}
           />
           <PointButton
-            label={translate('points.custom')}
-            accessibleLabel={translate('points.customTitle')}
+            label={translateMessage('points.custom')}
+            accessibleLabel={translateMessage('points.customTitle')}
             onPress={() => openSheet(<CustomPointsSheet initialReason={reason} onSubmit={submitPoints} />)}
           />
           <PointButton
             isPrimary
             label="+1"
-            accessibleLabel={translate('points.addOne', { team: team.name })}
+            accessibleLabel={translateMessage('points.addOne', { team: team.name })}
             onPress={() => submitPoints(1, reason)}
           />
         </Row>
       </View>
       <TextField
-        label={translate('points.nextReason')}
-        placeholder={translate('points.reasonPlaceholder')}
+        label={translateMessage('points.nextReason')}
+        placeholder={translateMessage('points.reasonPlaceholder')}
         value={reason}
         onChangeText={setReason}
         error={reasonError}

@@ -14,7 +14,7 @@ import { updateTeam } from '@/lib/db/teams';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNameField } from '@/lib/hooks/useNameField';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_TEAM_NAME_LENGTH } from '@/lib/limits';
 import { teamColourNames, teamColours, type TeamColourName } from '@/lib/theme/teamColours';
 import { iconSizes, radii, sizes } from '@/lib/theme/tokens';
@@ -30,8 +30,8 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
 
   /** A team that is named after a colour takes the new colour's name. */
   function selectColour(colourName: TeamColourName): void {
-    const isNamedAfterColour = teamColourNames.some((name) => translate(`colours.${name}`) === nameField.name);
-    if (isNamedAfterColour) nameField.setName(translate(`colours.${colourName}`));
+    const isNamedAfterColour = teamColourNames.some((name) => translateMessage(`colours.${name}`) === nameField.name);
+    if (isNamedAfterColour) nameField.setName(translateMessage(`colours.${colourName}`));
     setColour(teamColours[colourName]);
   }
 
@@ -42,30 +42,35 @@ export function TeamSheet({ team, onDelete }: { team: Team; onDelete: () => Prom
   });
 
   return (
-    <Sheet title={translate('teams.edit')} hasUnsavedInput={nameField.isDirty}>
+    <Sheet title={translateMessage('teams.edit')} hasUnsavedInput={nameField.isDirty}>
       <SheetContent
         buttons={
           <>
-            <Button variant="danger" icon="trash-outline" label={translate('teams.delete')} onPress={deletion.run} />
-            <Button label={translate('common.save')} onPress={submission.run} />
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={translateMessage('teams.delete')}
+              onPress={deletion.run}
+            />
+            <Button label={translateMessage('common.save')} onPress={submission.run} />
           </>
         }
       >
         <TextField
           {...nameField.inputProps}
-          label={translate('teams.nameLabel')}
+          label={translateMessage('teams.nameLabel')}
           onSubmitEditing={submission.run}
           returnKeyType="done"
           autoCapitalize="words"
           selectTextOnFocus
         />
-        <Field label={translate('teams.colourLabel')}>
-          <Row role="radiogroup" aria-label={translate('teams.colourLabel')} wraps>
+        <Field label={translateMessage('teams.colourLabel')}>
+          <Row role="radiogroup" aria-label={translateMessage('teams.colourLabel')} wraps>
             {teamColourNames.map((name) => (
               <Touchable
                 key={name}
                 role="radio"
-                aria-label={translate(`colours.${name}`)}
+                aria-label={translateMessage(`colours.${name}`)}
                 aria-checked={teamColours[name] === colour}
                 onPress={() => selectColour(name)}
                 style={[styles.swatch, { backgroundColor: teamColours[name], flexBasis: swatchBasis }]}

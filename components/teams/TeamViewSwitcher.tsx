@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { TeamView } from '@/lib/api/types';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const teamViews: TeamView[] = ['badges', 'teams', 'list'];
 
@@ -15,10 +15,10 @@ export function TeamViewSwitcher({
 }): ReactElement {
   return (
     <SegmentedControl
-      label={translate('teams.viewLabel')}
+      label={translateMessage('teams.viewLabel')}
       options={teamViews}
       value={view}
-      getOptionLabel={(option) => translate(`teams.views.${option}`)}
+      getOptionLabel={(option) => translateMessage(`teams.views.${option}`)}
       onChange={onChange}
     />
   );

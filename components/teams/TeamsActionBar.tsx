@@ -12,7 +12,7 @@ import { useDatabase } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_TEAM_COUNT } from '@/lib/limits';
 import { getGroupPath } from '@/lib/routes';
 import { iconSizes, sizes, spacing } from '@/lib/theme/tokens';
@@ -26,43 +26,47 @@ export function TeamsActionBar({ overlay }: { overlay: ReactNode }): ReactElemen
 
   const addTeamAction = useAction(async () => {
     await addTeam(database, group.id);
-    showToast({ message: translate('teams.added') });
+    showToast({ message: translateMessage('teams.added') });
   });
 
   const tools = (
     <View style={[styles.tools, isInSideBar && styles.sideBarTools]}>
       <ToolButton
         icon="dice-outline"
-        label={translate('picker.titles.team')}
+        label={translateMessage('picker.titles.team')}
         path={getGroupPath(group.id, 'picker?kind=team')}
       />
       <ToolButton
         icon="person-outline"
-        label={translate('picker.titles.player')}
+        label={translateMessage('picker.titles.player')}
         path={getGroupPath(group.id, 'picker?kind=player')}
       />
-      <ToolButton icon="timer-outline" label={translate('timer.title')} path="/timer" />
-      <ToolButton icon="musical-notes-outline" label={translate('soundboard.title')} path="/soundboard" />
-      <ToolButton icon="share-outline" label={translate('export.title')} path={getGroupPath(group.id, 'export')} />
+      <ToolButton icon="timer-outline" label={translateMessage('timer.title')} path="/timer" />
+      <ToolButton icon="musical-notes-outline" label={translateMessage('soundboard.title')} path="/soundboard" />
+      <ToolButton
+        icon="share-outline"
+        label={translateMessage('export.title')}
+        path={getGroupPath(group.id, 'export')}
+      />
     </View>
   );
 
   return (
     <ActionBar
-      hint={isAtLimit && translate('generate.errors.tooManyTeams', { max: MAX_TEAM_COUNT })}
+      hint={isAtLimit && translateMessage('generate.errors.tooManyTeams', { max: MAX_TEAM_COUNT })}
       below={tools}
       overlay={overlay}
     >
       <Button
         variant="secondary"
         icon="add"
-        label={translate('teams.add')}
+        label={translateMessage('teams.add')}
         disabled={isAtLimit}
         onPress={addTeamAction.run}
       />
       <Button
         icon="shuffle"
-        label={translate('generate.title')}
+        label={translateMessage('generate.title')}
         onPress={() => router.navigate(getGroupPath(group.id, 'generate'))}
       />
     </ActionBar>

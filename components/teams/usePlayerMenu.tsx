@@ -4,7 +4,7 @@ import type { Player } from '@/lib/api/types';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useTogglePlayerActive } from '@/lib/hooks/useOptimisticEdits';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { attachMembers, formatPlayerName, getTeamName } from '@/lib/teams/members';
 import { openSheet } from '@/store/useSheetStore';
 
@@ -21,18 +21,18 @@ export function usePlayerMenu(): (player: Player) => void {
       name,
       icon: 'shirt' as const,
       iconFill: colour,
-      value: translate('common.playerCount', { count: members.length }),
+      value: translateMessage('common.playerCount', { count: members.length }),
     }));
     const unassignedItem = {
       id: 'unassigned',
       teamId: null,
-      name: translate('teams.unassigned'),
+      name: translateMessage('teams.unassigned'),
       icon: 'person-remove-outline' as const,
     };
     const items = [...teamItems, unassignedItem].filter((item) => item.teamId !== player.teamId);
     openSheet(
       <ListSheet
-        title={translate('teams.moveTitle', { name: player.name })}
+        title={translateMessage('teams.moveTitle', { name: player.name })}
         items={items}
         onSelect={(item) => movePlayer(player, item.teamId)}
       />,
@@ -48,7 +48,7 @@ export function usePlayerMenu(): (player: Player) => void {
     }));
     openSheet(
       <ListSheet
-        title={translate('teams.swapTitle', { name: player.name })}
+        title={translateMessage('teams.swapTitle', { name: player.name })}
         items={items}
         onSelect={(item) => swapPlayers(player, item.candidate)}
       />,
@@ -58,18 +58,18 @@ export function usePlayerMenu(): (player: Player) => void {
   return (player) => {
     const candidates = players.filter((candidate) => candidate.teamId !== player.teamId);
     const items: MenuItem[] = [
-      { icon: 'arrow-forward', label: translate('teams.moveTo'), onPress: () => openMoveSheet(player) },
+      { icon: 'arrow-forward', label: translateMessage('teams.moveTo'), onPress: () => openMoveSheet(player) },
     ];
     if (candidates.length > 0) {
       items.push({
         icon: 'swap-horizontal',
-        label: translate('teams.swapWith'),
+        label: translateMessage('teams.swapWith'),
         onPress: () => openSwapSheet(player, candidates),
       });
     }
     items.push({
       icon: player.active ? 'moon-outline' : 'checkmark-circle-outline',
-      label: translate(player.active ? 'attendance.markAway' : 'attendance.markHere'),
+      label: translateMessage(player.active ? 'attendance.markAway' : 'attendance.markHere'),
       onPress: () => toggleActive(player),
     });
     openSheet(<MenuSheet title={player.name} items={items} />);

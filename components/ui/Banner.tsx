@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
 import { Card } from './Card';
@@ -39,7 +39,7 @@ export function Banner({ tone, message, children, onDismiss, style }: Props): Re
         {children && <View style={styles.buttons}>{children}</View>}
       </View>
       {onDismiss && (
-        <IconButton icon="close" color="textSecondary" label={translate('common.dismiss')} onPress={onDismiss} />
+        <IconButton icon="close" color="textSecondary" label={translateMessage('common.dismiss')} onPress={onDismiss} />
       )}
     </Card>
   );

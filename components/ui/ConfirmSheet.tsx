@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAction } from '@/lib/hooks/useAction';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { closeSheet } from '@/store/useSheetStore';
 
 import { Button } from './Button';
@@ -21,7 +21,7 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm }: Props)
       <SheetContent
         buttons={
           <>
-            <Button variant="secondary" label={translate('common.cancel')} onPress={closeSheet} />
+            <Button variant="secondary" label={translateMessage('common.cancel')} onPress={closeSheet} />
             <Button variant="danger" label={confirmLabel} isBusy={confirmation.isRunning} onPress={confirmation.run} />
           </>
         }

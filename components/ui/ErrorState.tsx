@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 import { EmptyState } from './EmptyState';
 
@@ -9,9 +9,9 @@ export function ErrorState({ onRetry }: { onRetry: () => unknown }): ReactElemen
     <EmptyState
       isError
       icon="warning-outline"
-      title={translate('errors.title')}
-      message={translate('errors.message')}
-      action={{ label: translate('common.retry'), onPress: onRetry }}
+      title={translateMessage('errors.title')}
+      message={translateMessage('errors.message')}
+      action={{ label: translateMessage('common.retry'), onPress: onRetry }}
     />
   );
 }

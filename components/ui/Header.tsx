@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useGoBack } from '@/lib/hooks/useGoBack';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -33,7 +33,7 @@ export function Header({ title, backIcon = 'chevron-back', onBack, leading, acti
   const titleWidth = width - 2 * spacing.md - (actions ? 3 : 1) * sizes.touchTarget;
   const isLongTitle =
     title.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth - (isWide && switcher ? SWITCHER_WIDTH : 0);
-  const backLabel = translate(backIcon === 'chevron-back' ? 'common.back' : 'common.close');
+  const backLabel = translateMessage(backIcon === 'chevron-back' ? 'common.back' : 'common.close');
   return (
     <View>
       <Row gap="xxs" style={styles.titleRow}>

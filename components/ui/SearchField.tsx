@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
@@ -15,7 +15,7 @@ type Props = { query: string; onChange: (query: string) => void };
 export function SearchField({
   query,
   onChange,
-  label = translate('common.search'),
+  label = translateMessage('common.search'),
 }: Props & { label?: string }): ReactElement {
   const styles = useStyles();
   return (
@@ -34,7 +34,7 @@ export function SearchField({
         <IconButton
           icon="close-circle"
           color="textSecondary"
-          label={translate('common.clearSearch')}
+          label={translateMessage('common.clearSearch')}
           onPress={() => onChange('')}
         />
       )}
@@ -46,9 +46,9 @@ export function NoMatches({ query, onChange }: Props): ReactElement {
   return (
     <EmptyState
       icon="search"
-      title={translate('common.noMatchesTitle')}
-      message={translate('common.noMatchesMessage', { query: query.trim() })}
-      action={{ label: translate('common.clearSearch'), variant: 'secondary', onPress: () => onChange('') }}
+      title={translateMessage('common.noMatchesTitle')}
+      message={translateMessage('common.noMatchesMessage', { query: query.trim() })}
+      action={{ label: translateMessage('common.clearSearch'), variant: 'secondary', onPress: () => onChange('') }}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNameSearch } from '@/lib/hooks/useNameSearch';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 
 import { CardSegment } from './CardSegment';
@@ -43,10 +43,10 @@ export function SelectionList({ items, selectedIds, onChange, header }: Props): 
             <SearchField query={query} onChange={setQuery} />
           </View>
           <SectionHeader
-            title={translate('common.selectedCount', { selected: selectedIds.size, total: items.length })}
+            title={translateMessage('common.selectedCount', { selected: selectedIds.size, total: items.length })}
             action={
               matches.length > 0 && {
-                label: translate(areAllSelected ? 'common.selectNone' : 'common.selectAll'),
+                label: translateMessage(areAllSelected ? 'common.selectNone' : 'common.selectAll'),
                 onPress: () => setSelected(matches, !areAllSelected),
               }
             }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 import { closeSheet } from '@/store/useSheetStore';
@@ -69,14 +69,17 @@ export function Sheet({ title, children, hasUnsavedInput, onDismiss = closeSheet
             <IconButton
               icon="close"
               color="textSecondary"
-              label={translate('common.close')}
+              label={translateMessage('common.close')}
               onPress={requestDismissal}
             />
           </Row>
           {isConfirmingDiscard && (
-            <Banner tone="warning" message={translate('common.discardQuestion')} style={styles.discardBanner}>
-              <TextButton label={translate('common.discard')} onPress={onDismiss} />
-              <TextButton label={translate('common.keepEditing')} onPress={() => setIsConfirmingDiscard(false)} />
+            <Banner tone="warning" message={translateMessage('common.discardQuestion')} style={styles.discardBanner}>
+              <TextButton label={translateMessage('common.discard')} onPress={onDismiss} />
+              <TextButton
+                label={translateMessage('common.keepEditing')}
+                onPress={() => setIsConfirmingDiscard(false)}
+              />
             </Banner>
           )}
           {children}

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles, usePalette } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
@@ -15,7 +15,12 @@ const ROW_COUNT = 4;
 export function Skeleton({ hasTallRows, message }: { hasTallRows?: boolean; message?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={message ?? translate('common.loading')} style={styles.container}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={message ?? translateMessage('common.loading')}
+      style={styles.container}
+    >
       {message !== undefined && <Spinner message={message} />}
       {range(ROW_COUNT).map((index) => (
         <View key={index} style={[styles.row, hasTallRows && styles.tallRow, { opacity: 1 - index / ROW_COUNT }]} />

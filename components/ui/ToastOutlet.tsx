@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { floatingShadow, sizes, spacing } from '@/lib/theme/tokens';
 import { hideToast, useToastStore } from '@/store/useToastStore';
@@ -41,7 +41,7 @@ export function ToastOutlet(): ReactElement | null {
   return (
     <Entrance key={toast.message} style={styles.container}>
       <Banner tone={toast.tone ?? 'success'} message={toast.message} onDismiss={hideToast} style={styles.toast}>
-        {toast.undo && <TextButton label={translate('common.undo')} onPress={undoToastAction} />}
+        {toast.undo && <TextButton label={translateMessage('common.undo')} onPress={undoToastAction} />}
       </Banner>
     </Entrance>
   );

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { showToast } from '@/store/useToastStore';
 
 /** Runs a user-triggered action, and reports a failure in a toast instead of leaving a rejection unhandled. */
@@ -9,7 +9,7 @@ export async function runAction(action: () => unknown): Promise<void> {
     await action();
   } catch (error) {
     console.warn(error);
-    showToast({ message: translate('common.actionFailed'), tone: 'error' });
+    showToast({ message: translateMessage('common.actionFailed'), tone: 'error' });
   }
 }
 

@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 import type { CompatibilityRule, Player } from '@/lib/api/types';
 import type { PlayerAssignment } from '@/lib/db/players';
 import { findViolatedRules } from '@/lib/generator/rules';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { applyAssignments, getTeamName } from '@/lib/teams/members';
 import { showToast } from '@/store/useToastStore';
 
@@ -34,7 +34,7 @@ export function useAssignments(): AssignmentActions {
     // The pair is not named, because pupils may be looking at the screen.
     if (violatedRules.length > 0)
       showToast({
-        message: translate('teams.brokenRules', { message, count: violatedRules.length }),
+        message: translateMessage('teams.brokenRules', { message, count: violatedRules.length }),
         tone: 'warning',
         undo,
       });
@@ -44,7 +44,7 @@ export function useAssignments(): AssignmentActions {
   function movePlayer({ id, name }: Player, teamId: string | null): Promise<void> {
     return commitAssignments(
       [{ playerId: id, teamId }],
-      translate('teams.moved', { name, team: getTeamName(teams, teamId) }),
+      translateMessage('teams.moved', { name, team: getTeamName(teams, teamId) }),
     );
   }
 
@@ -53,7 +53,10 @@ export function useAssignments(): AssignmentActions {
       { playerId: first.id, teamId: second.teamId },
       { playerId: second.id, teamId: first.teamId },
     ];
-    return commitAssignments(assignments, translate('teams.swapped', { first: first.name, second: second.name }));
+    return commitAssignments(
+      assignments,
+      translateMessage('teams.swapped', { first: first.name, second: second.name }),
+    );
   }
 
   return { commitAssignments, movePlayer, swapPlayers };

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPIN_DURATION_MS, createSpin, type Candidate, type Spin } from '@/lib/activity/spin';
 import { playHaptic } from '@/lib/haptics';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { includeCandidates, recordResult, usePickerStore } from '@/store/usePickerStore';
 
 type Picker = {
@@ -28,7 +28,7 @@ export function usePicker(groupId: string, candidates: Candidate[]): Picker {
       setState({ ...state, isSpinning: false });
       recordResult(groupId, winner.id);
       playHaptic('pick');
-      AccessibilityInfo.announceForAccessibility(translate('picker.announcement', { name: winner.name }));
+      AccessibilityInfo.announceForAccessibility(translateMessage('picker.announcement', { name: winner.name }));
     }, state.durationMs);
     return () => clearTimeout(timeout);
   }, [groupId, state]);

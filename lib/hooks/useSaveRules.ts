@@ -1,7 +1,7 @@
 import type { RuleKind } from '@/lib/api/types';
 import { listRules, setRules } from '@/lib/db/rules';
 import { findContradictions } from '@/lib/generator/rules';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { describeRules } from '@/lib/teams/describeRules';
 import { showToast } from '@/store/useToastStore';
 
@@ -19,7 +19,11 @@ export function useSaveRules(): (playerIds: string[], kind: RuleKind) => Promise
     const savedRules = describeRules(await listRules(database, group.id), players);
     const contradiction = savedRules.find((rule) => rule.isContradicted && !knownContradictionIds.has(rule.id));
     if (contradiction)
-      showToast({ message: translate('rules.contradiction', { pair: contradiction.name }), tone: 'warning', undo });
-    else showToast({ message: translate(`rules.saved.${kind}`), undo });
+      showToast({
+        message: translateMessage('rules.contradiction', { pair: contradiction.name }),
+        tone: 'warning',
+        undo,
+      });
+    else showToast({ message: translateMessage(`rules.saved.${kind}`), undo });
   };
 }

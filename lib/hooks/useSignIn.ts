@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { ApiError } from '@/lib/api/ApiError';
 import { createApiClient } from '@/lib/api/client';
-import { getLanguage, translate } from '@/lib/i18n';
+import { getLanguage, translateMessage } from '@/lib/i18n';
 import { startSession, useSessionStore } from '@/store/useSessionStore';
 import { showToast } from '@/store/useToastStore';
 
@@ -27,20 +27,20 @@ export type SignInFlow = {
 };
 
 function describeFailure(error: unknown): string {
-  if (!(error instanceof ApiError)) return translate('common.actionFailed');
+  if (!(error instanceof ApiError)) return translateMessage('common.actionFailed');
   switch (error.code) {
     case 'invalidRequest':
-      return translate('signIn.invalidEmail');
+      return translateMessage('signIn.invalidEmail');
     case 'invalidCode':
-      return translate('signIn.wrongCode');
+      return translateMessage('signIn.wrongCode');
     case 'rateLimited':
-      return translate('signIn.rateLimited', { count: Math.ceil((error.retryAfterSeconds ?? 60) / 60) });
+      return translateMessage('signIn.rateLimited', { count: Math.ceil((error.retryAfterSeconds ?? 60) / 60) });
     case 'timeout':
-      return translate('signIn.timeout');
+      return translateMessage('signIn.timeout');
     case 'network':
-      return translate('signIn.offline');
+      return translateMessage('signIn.offline');
     default:
-      return translate('signIn.failed');
+      return translateMessage('signIn.failed');
   }
 }
 
@@ -64,17 +64,17 @@ export function useSignIn(): SignInFlow {
   });
 
   async function requestCode(): Promise<void> {
-    if (!z.regexes.unicodeEmail.test(email.trim())) return setErrorMessage(translate('signIn.invalidEmail'));
+    if (!z.regexes.unicodeEmail.test(email.trim())) return setErrorMessage(translateMessage('signIn.invalidEmail'));
     await request.run(async () => {
       await api.requestCode(email.trim(), getLanguage());
-      if (step === 'code') showToast({ message: translate('signIn.resent') });
+      if (step === 'code') showToast({ message: translateMessage('signIn.resent') });
       setCode('');
       setStep('code');
     });
   }
 
   async function verifyCode(digits: string): Promise<void> {
-    if (digits.length < CODE_LENGTH) return setErrorMessage(translate('signIn.incompleteCode'));
+    if (digits.length < CODE_LENGTH) return setErrorMessage(translateMessage('signIn.incompleteCode'));
     await request.run(async () => startSession(secureStorage, await api.verifyCode(email.trim(), digits)));
   }
 

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { getLocaleTag, translate } from '.';
+import { getLocaleTag, translateMessage } from '.';
 
 export const MINUTE_MS = 60_000;
 
@@ -24,8 +24,8 @@ export function formatDate(date: Date, formatName: FormatName): string {
 
 function formatDay(date: Date, now: Date): string {
   const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  if (date.toDateString() === now.toDateString()) return translate('dates.today');
-  if (date.toDateString() === yesterday.toDateString()) return translate('dates.yesterday');
+  if (date.toDateString() === now.toDateString()) return translateMessage('dates.today');
+  if (date.toDateString() === yesterday.toDateString()) return translateMessage('dates.yesterday');
   return formatDate(date, date.getFullYear() === now.getFullYear() ? 'dayAndMonth' : 'shortDate');
 }
 
@@ -37,7 +37,7 @@ export function formatDayAndTime(date: Date, now: Date): string {
 /** Returns "Just now", "2 min ago", "Yesterday" or "3 Jan". */
 export function formatRelativeTime(date: Date, now: Date): string {
   const elapsedMinutes = Math.floor((now.getTime() - date.getTime()) / MINUTE_MS);
-  if (elapsedMinutes < 1) return translate('dates.justNow');
-  if (elapsedMinutes < 60) return translate('dates.minutesAgo', { minutes: elapsedMinutes });
+  if (elapsedMinutes < 1) return translateMessage('dates.justNow');
+  if (elapsedMinutes < 60) return translateMessage('dates.minutesAgo', { minutes: elapsedMinutes });
   return formatDay(date, now);
 }

@@ -38,7 +38,7 @@ export function getLocaleTag(): string {
   return localeTag;
 }
 
-export function translate(key: MessageKey, values?: Record<string, string | number>): string {
+export function translateMessage(key: MessageKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);
 }
 
@@ -46,7 +46,7 @@ export function translate(key: MessageKey, values?: Record<string, string | numb
 export function formatNameList(names: string[], maxCount: number): string {
   const listedNames = names.slice(0, maxCount).join(', ');
   if (names.length <= maxCount) return listedNames;
-  return translate('common.andMore', { names: listedNames, remaining: names.length - maxCount });
+  return translateMessage('common.andMore', { names: listedNames, remaining: names.length - maxCount });
 }
 
 /** Groups digits for the locale and uses a true minus sign (U+2212). */

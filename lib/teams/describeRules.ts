@@ -1,6 +1,6 @@
 import type { CompatibilityRule, Player } from '@/lib/api/types';
 import { findContradictions } from '@/lib/generator/rules';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export type DescribedRule = CompatibilityRule & {
   /** "Ann and Ben". */
@@ -17,7 +17,7 @@ export function describeRules(rules: CompatibilityRule[], players: Player[]): De
     const indexA = indexByPlayerId.get(rule.playerAId);
     const indexB = indexByPlayerId.get(rule.playerBId);
     if (indexA === undefined || indexB === undefined) return [];
-    const name = translate('rules.pairNames', {
+    const name = translateMessage('rules.pairNames', {
       first: players[Math.min(indexA, indexB)].name,
       second: players[Math.max(indexA, indexB)].name,
     });

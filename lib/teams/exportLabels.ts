@@ -1,29 +1,29 @@
 import type { ExportLabels } from '@/lib/export/teamSheet';
-import { getLocaleTag, translate } from '@/lib/i18n';
+import { getLocaleTag, translateMessage } from '@/lib/i18n';
 
 export function buildExportLabels(): ExportLabels {
   return {
     locale: getLocaleTag(),
-    appName: translate('common.appName'),
-    teams: translate('teams.views.teams'),
-    unassigned: translate('teams.unassigned'),
-    active: translate('export.active'),
-    inactive: translate('export.inactive'),
+    appName: translateMessage('common.appName'),
+    teams: translateMessage('teams.views.teams'),
+    unassigned: translateMessage('teams.unassigned'),
+    active: translateMessage('export.active'),
+    inactive: translateMessage('export.inactive'),
     genders: {
-      female: translate('genders.female'),
-      male: translate('genders.male'),
-      other: translate('genders.other'),
+      female: translateMessage('genders.female'),
+      male: translateMessage('genders.male'),
+      other: translateMessage('genders.other'),
     },
     columns: {
-      name: translate('players.name'),
-      team: translate('export.team'),
-      points: translate('export.points'),
-      status: translate('export.status'),
-      gender: translate('players.gender'),
-      strength: translate('players.strength'),
+      name: translateMessage('players.name'),
+      team: translateMessage('export.team'),
+      points: translateMessage('export.points'),
+      status: translateMessage('export.status'),
+      gender: translateMessage('players.gender'),
+      strength: translateMessage('players.strength'),
     },
-    formatTeamCount: (count) => translate('common.teamCount', { count }),
-    formatPlayerCount: (count) => translate('common.playerCount', { count }),
-    formatPoints: (count) => translate('common.pointCount', { count }),
+    formatTeamCount: (count) => translateMessage('common.teamCount', { count }),
+    formatPlayerCount: (count) => translateMessage('common.playerCount', { count }),
+    formatPoints: (count) => translateMessage('common.pointCount', { count }),
   };
 }

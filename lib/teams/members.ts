@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import type { Player } from '@/lib/api/types';
 import type { PlayerAssignment } from '@/lib/db/players';
 import type { TeamWithPoints } from '@/lib/db/teams';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 type TeamWithMembers = TeamWithPoints & { members: Player[] };
 
@@ -27,10 +27,10 @@ export function listUnassignedPlayers(players: Player[]): Player[] {
 }
 
 export function getTeamName(teams: TeamWithPoints[], teamId: string | null): string {
-  return teams.find((team) => team.id === teamId)?.name ?? translate('teams.unassigned');
+  return teams.find((team) => team.id === teamId)?.name ?? translateMessage('teams.unassigned');
 }
 
 /** Marks an inactive player: "Ann (away)". */
 export function formatPlayerName({ name, active }: Player): string {
-  return active ? name : translate('players.awayName', { name });
+  return active ? name : translateMessage('players.awayName', { name });
 }

@@ -1,4 +1,4 @@
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 type Scored = { points: number };
 
@@ -26,11 +26,11 @@ const ordinalFormsByLastDigit = ['default', 'first', 'second', 'third'] as const
 
 /** Returns "1st of 4" or "joint 2nd of 4". */
 export function describeStanding({ rank, isTied, teamCount }: Standing): string {
-  return translate(isTied ? 'points.tiedRank' : 'points.rank', { rank: formatRank(rank), total: teamCount });
+  return translateMessage(isTied ? 'points.tiedRank' : 'points.rank', { rank: formatRank(rank), total: teamCount });
 }
 
 function formatRank(rank: number): string {
   const isTeen = Math.floor(rank / 10) % 10 === 1;
   const form = isTeen ? 'default' : (ordinalFormsByLastDigit[rank % 10] ?? 'default');
-  return translate(`points.ordinals.${form}`, { rank });
+  return translateMessage(`points.ordinals.${form}`, { rank });
 }

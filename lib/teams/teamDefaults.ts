@@ -1,5 +1,5 @@
 import type { TeamNameStyle } from '@/lib/api/types';
-import { getLanguage, languages, translate, type Language } from '@/lib/i18n';
+import { getLanguage, languages, translateMessage, type Language } from '@/lib/i18n';
 import { teamColourNames, teamColours, type TeamColourName } from '@/lib/theme/teamColours';
 
 function getColourName(order: number): TeamColourName {
@@ -12,8 +12,8 @@ export function getDefaultTeamColour(order: number): string {
 
 /** Returns "Team 13" or "Red 2" for `order` 12. */
 export function getDefaultTeamName(order: number, style: TeamNameStyle, language: Language = getLanguage()): string {
-  if (style === 'numbers') return translate('teams.numberedName', { number: order + 1, locale: language });
-  const colourLabel = translate(`colours.${getColourName(order)}`, { locale: language });
+  if (style === 'numbers') return translateMessage('teams.numberedName', { number: order + 1, locale: language });
+  const colourLabel = translateMessage(`colours.${getColourName(order)}`, { locale: language });
   const cycleNumber = Math.floor(order / teamColourNames.length) + 1;
   return cycleNumber === 1 ? colourLabel : `${colourLabel} ${cycleNumber}`;
 }

@@ -1,4 +1,4 @@
-import { formatNameList, formatNumber, setLocale, translate } from '@/lib/i18n';
+import { formatNameList, formatNumber, setLocale, translateMessage } from '@/lib/i18n';
 import { formatRelativeTime } from '@/lib/i18n/dates';
 import en from '@/lib/i18n/en.json';
 import es from '@/lib/i18n/es.json';
@@ -38,11 +38,11 @@ it.each([
 ])('chooses the catalogue for the device languages %j', (languageTags, expectedTitle) => {
   setLocale(languageTags.map(buildLocale));
 
-  expect(translate('groups.title')).toBe(expectedTitle);
+  expect(translateMessage('groups.title')).toBe(expectedTitle);
 });
 
 it('inserts names that look like placeholders as typed', () => {
-  expect(translate('rules.pairNames', { first: '%{second}', second: '$&' })).toBe('%{second} and $&');
+  expect(translateMessage('rules.pairNames', { first: '%{second}', second: '$&' })).toBe('%{second} and $&');
 });
 
 it('writes a negative score with a minus sign and grouped digits', () => {

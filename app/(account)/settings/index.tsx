@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { setDefaultView } from '@/lib/db/user';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useDefaultView, useDeletedGroups } from '@/lib/hooks/useDatabaseQueries';
-import { formatNumber, translate } from '@/lib/i18n';
+import { formatNumber, translateMessage } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 import { appearances, updatePreferences, usePreferencesStore } from '@/store/usePreferencesStore';
 
@@ -30,42 +30,42 @@ export default function SettingsScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={translate('settings.title')} />
+      <Header title={translateMessage('settings.title')} />
       <ScreenBody isNarrow>
         <ScrollContent>
-          <SectionHeader title={translate('settings.defaultView')} />
+          <SectionHeader title={translateMessage('settings.defaultView')} />
           <TeamViewSwitcher view={defaultView} onChange={(view) => setDefaultView(database, user.id, view)} />
 
-          <SectionHeader title={translate('settings.appearance')} />
+          <SectionHeader title={translateMessage('settings.appearance')} />
           <SegmentedControl
-            label={translate('settings.appearance')}
+            label={translateMessage('settings.appearance')}
             options={appearances}
             value={appearance}
-            getOptionLabel={(option) => translate(`settings.appearances.${option}`)}
+            getOptionLabel={(option) => translateMessage(`settings.appearances.${option}`)}
             onChange={(option) => updatePreferences({ appearance: option })}
           />
 
-          <SectionHeader title={translate('settings.data')} />
+          <SectionHeader title={translateMessage('settings.data')} />
           <Card>
             <LinkRow
               icon="trash-outline"
-              label={translate('recycleBin.title')}
+              label={translateMessage('recycleBin.title')}
               value={deletedGroupCount ? formatNumber(deletedGroupCount) : undefined}
               onPress={() => router.navigate('/settings/recycle-bin')}
             />
             <ClassroomRow />
             <LinkRow
               icon="shield-checkmark-outline"
-              label={translate('privacy.title')}
+              label={translateMessage('privacy.title')}
               onPress={() => router.navigate('/privacy')}
             />
           </Card>
 
-          <SectionHeader title={translate('settings.account')} />
+          <SectionHeader title={translateMessage('settings.account')} />
           <AccountCard />
 
           <Text variant="caption" color="textSecondary" isCentered style={styles.version}>
-            {translate('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+            {translateMessage('settings.version', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
         </ScrollContent>
       </ScreenBody>

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useDeletedGroups } from '@/lib/hooks/useDatabaseQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MINUTE_MS } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -19,15 +19,15 @@ export default function RecycleBinScreen(): ReactElement {
   const currentTime = useCurrentTime(MINUTE_MS);
   return (
     <Screen>
-      <Header title={translate('recycleBin.title')} />
+      <Header title={translateMessage('recycleBin.title')} />
       <ScreenBody>
         <QueryContent query={groupsQuery} hasTallRows>
           {(groups) =>
             groups.length === 0 ? (
               <EmptyState
                 icon="trash-outline"
-                title={translate('recycleBin.emptyTitle')}
-                message={translate('recycleBin.emptyMessage')}
+                title={translateMessage('recycleBin.emptyTitle')}
+                message={translateMessage('recycleBin.emptyMessage')}
                 action={buildGoToGroupsAction()}
               />
             ) : (

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useGroup, usePlayers, useRules, useTeams } from '@/lib/hooks/useDatabaseQueries';
 import { GroupContentContext } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { closeSheet } from '@/store/useSheetStore';
 
 export default function GroupLayout(): ReactElement {
@@ -42,8 +42,8 @@ export default function GroupLayout(): ReactElement {
       {group === null && (
         <EmptyState
           icon="people-outline"
-          title={translate('errors.groupMissingTitle')}
-          message={translate('errors.groupMissingMessage')}
+          title={translateMessage('errors.groupMissingTitle')}
+          message={translateMessage('errors.groupMissingMessage')}
           action={buildGoToGroupsAction()}
         />
       )}

@@ -15,18 +15,18 @@ import { useGoBack } from '@/lib/hooks/useGoBack';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useNameSearch } from '@/lib/hooks/useNameSearch';
 import { useTogglePlayerActive } from '@/lib/hooks/useOptimisticEdits';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export default function AttendanceScreen(): ReactElement {
   const { query, setQuery, matches } = useNameSearch(useGroupContent().players);
   const goBack = useGoBack();
   return (
     <Screen>
-      <Header title={translate('attendance.title')} />
+      <Header title={translateMessage('attendance.title')} />
       <ScreenBody
         footer={
           <ActionBar>
-            <Button label={translate('common.done')} onPress={goBack} />
+            <Button label={translateMessage('common.done')} onPress={goBack} />
           </ActionBar>
         }
       >
@@ -36,7 +36,7 @@ export default function AttendanceScreen(): ReactElement {
           maxColumnCount={6}
           header={
             <>
-              <SearchField label={translate('players.search')} query={query} onChange={setQuery} />
+              <SearchField label={translateMessage('players.search')} query={query} onChange={setQuery} />
               <ActiveCountHeader />
             </>
           }

@@ -15,7 +15,7 @@ import { SwitchRow } from '@/components/ui/Switch';
 import { useAction } from '@/lib/hooks/useAction';
 import { useExport, type ExportTarget } from '@/lib/hooks/useExport';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const formats = [
   { id: 'pdf', icon: 'document-text-outline' },
@@ -33,12 +33,12 @@ export default function ExportScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={translate('export.title')} backIcon="close" />
+      <Header title={translateMessage('export.title')} backIcon="close" />
       {players.length === 0 && teams.length === 0 ? (
         <EmptyState
           icon="share-outline"
-          title={translate('export.emptyTitle')}
-          message={translate('export.emptyMessage')}
+          title={translateMessage('export.emptyTitle')}
+          message={translateMessage('export.emptyMessage')}
           action={buildGoToTabAction(group.id, 'players')}
         />
       ) : (
@@ -50,13 +50,13 @@ export default function ExportScreen(): ReactElement {
                 <Button
                   variant="secondary"
                   icon="print-outline"
-                  label={translate('export.print')}
+                  label={translateMessage('export.print')}
                   onPress={() => exportAction.run('printer')}
                 />
               )}
               <Button
                 icon="share-outline"
-                label={translate(format === 'text' ? 'export.shareText' : 'export.share')}
+                label={translateMessage(format === 'text' ? 'export.shareText' : 'export.share')}
                 isBusy={exportAction.isRunning}
                 onPress={() => exportAction.run(format)}
               />
@@ -65,14 +65,14 @@ export default function ExportScreen(): ReactElement {
         >
           <ScrollContent gap="sm">
             <GroupSummaryCard />
-            <Card role="radiogroup" aria-label={translate('export.formatLabel')}>
+            <Card role="radiogroup" aria-label={translateMessage('export.formatLabel')}>
               {formats.map(({ id, icon }) => (
                 <CheckRow
                   key={id}
                   role="radio"
                   icon={icon}
-                  label={translate(`export.formats.${id}`)}
-                  description={translate(`export.descriptions.${id}`)}
+                  label={translateMessage(`export.formats.${id}`)}
+                  description={translateMessage(`export.descriptions.${id}`)}
                   isChecked={id === format}
                   onPress={() => setFormat(id)}
                 />
@@ -80,7 +80,7 @@ export default function ExportScreen(): ReactElement {
             </Card>
             <Card>
               <SwitchRow
-                label={translate('export.includeDetails')}
+                label={translateMessage('export.includeDetails')}
                 isOn={includeGenderAndStrength}
                 onChange={setIncludeGenderAndStrength}
               />

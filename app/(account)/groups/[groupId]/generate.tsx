@@ -16,7 +16,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useGenerationSettings } from '@/lib/hooks/useGenerationSettings';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useTeamPreview } from '@/lib/hooks/useTeamPreview';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export default function GenerateScreen(): ReactElement {
   const { group, players, rules } = useGroupContent();
@@ -36,27 +36,27 @@ export default function GenerateScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={translate('generate.title')} backIcon="close" />
+      <Header title={translateMessage('generate.title')} backIcon="close" />
       {players.length === 0 ? (
         <EmptyState
           icon="people-outline"
-          title={translate('players.emptyTitle')}
-          message={translate('players.emptyMessage')}
+          title={translateMessage('players.emptyTitle')}
+          message={translateMessage('players.emptyMessage')}
           action={buildGoToTabAction(group.id, 'players')}
         />
       ) : (
         <ScreenBody
           footer={
-            <ActionBar hint={error && translate('generate.fixSettings')}>
+            <ActionBar hint={error && translateMessage('generate.fixSettings')}>
               <Button
                 variant="secondary"
                 icon="shuffle"
-                label={translate('generate.shuffle')}
+                label={translateMessage('generate.shuffle')}
                 disabled={error !== null}
                 onPress={shuffleTeams}
               />
               <Button
-                label={translate('generate.apply')}
+                label={translateMessage('generate.apply')}
                 disabled={!preview}
                 isBusy={applyAction.isRunning}
                 onPress={applyAction.run}

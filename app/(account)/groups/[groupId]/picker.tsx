@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Candidate } from '@/lib/activity/spin';
 import type { Player, Team } from '@/lib/api/types';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const pickerKinds = ['team', 'player'] as const;
 
@@ -33,14 +33,14 @@ export default function PickerScreen(): ReactElement {
   return (
     <Screen>
       <Header
-        title={translate(`picker.titles.${kind}`)}
+        title={translateMessage(`picker.titles.${kind}`)}
         backIcon="close"
         switcher={
           <SegmentedControl
-            label={translate('picker.kindLabel')}
+            label={translateMessage('picker.kindLabel')}
             options={pickerKinds}
             value={kind}
-            getOptionLabel={(option) => translate(`picker.kinds.${option}`)}
+            getOptionLabel={(option) => translateMessage(`picker.kinds.${option}`)}
             onChange={(option) => router.setParams({ kind: option })}
           />
         }
@@ -50,8 +50,8 @@ export default function PickerScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="dice-outline"
-          title={translate(`picker.emptyTitles.${kind}`)}
-          message={translate(`picker.emptyMessages.${kind}`)}
+          title={translateMessage(`picker.emptyTitles.${kind}`)}
+          message={translateMessage(`picker.emptyMessages.${kind}`)}
           action={buildGoToTabAction(group.id, `${kind}s`)}
         />
       )}

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 const views = ['scores', 'players'] as const;
 
@@ -32,10 +32,10 @@ export default function ScoreboardScreen(): ReactElement {
         actions={<SyncButton />}
         switcher={
           <SegmentedControl
-            label={translate('scoreboard.title')}
+            label={translateMessage('scoreboard.title')}
             options={views}
             value={view}
-            getOptionLabel={(option) => translate(`scoreboard.views.${option}`)}
+            getOptionLabel={(option) => translateMessage(`scoreboard.views.${option}`)}
             onChange={setView}
           />
         }
@@ -46,8 +46,8 @@ export default function ScoreboardScreen(): ReactElement {
         {view === 'scores' && teams.length === 0 && (
           <EmptyState
             icon="podium-outline"
-            title={translate('teams.emptyTitle')}
-            message={translate('picker.emptyMessages.team')}
+            title={translateMessage('teams.emptyTitle')}
+            message={translateMessage('picker.emptyMessages.team')}
             action={buildGoToTabAction(group.id, 'teams')}
           />
         )}

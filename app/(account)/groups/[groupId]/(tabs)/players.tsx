@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { openSheet } from '@/store/useSheetStore';
 
@@ -22,12 +22,12 @@ export default function PlayersTab(): ReactElement {
           <Button
             variant="secondary"
             icon="download-outline"
-            label={translate('import.title')}
+            label={translateMessage('import.title')}
             onPress={() => router.navigate(getGroupPath(group.id, 'import'))}
           />
           <Button
             icon="add"
-            label={translate('players.add')}
+            label={translateMessage('players.add')}
             onPress={() => openSheet(<PlayerSheet groupId={group.id} />)}
           />
         </ActionBar>
@@ -36,8 +36,8 @@ export default function PlayersTab(): ReactElement {
       {players.length === 0 ? (
         <EmptyState
           icon="people-outline"
-          title={translate('players.emptyTitle')}
-          message={translate('players.emptyMessage')}
+          title={translateMessage('players.emptyTitle')}
+          message={translateMessage('players.emptyMessage')}
         />
       ) : (
         <>

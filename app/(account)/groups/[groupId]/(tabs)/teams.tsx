@@ -20,7 +20,7 @@ import { ShirtsIllustration } from '@/components/ui/ShirtsIllustration';
 import type { TeamView } from '@/lib/api/types';
 import { useDefaultView } from '@/lib/hooks/useDatabaseQueries';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -38,8 +38,8 @@ export default function TeamsTab(): ReactElement {
       {teams.length === 0 ? (
         <EmptyState
           illustration={<ShirtsIllustration />}
-          title={translate('teams.emptyTitle')}
-          message={translate('teams.emptyMessage')}
+          title={translateMessage('teams.emptyTitle')}
+          message={translateMessage('teams.emptyMessage')}
         />
       ) : (
         <>
@@ -51,7 +51,7 @@ export default function TeamsTab(): ReactElement {
               <IconButton
                 isFilled
                 icon="podium-outline"
-                label={translate('scoreboard.title')}
+                label={translateMessage('scoreboard.title')}
                 onPress={() => router.navigate(getGroupPath(group.id, 'scoreboard'))}
               />
             </Row>

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ClassroomCourse } from '@/lib/api/types';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export default function ClassroomImportScreen(): ReactElement {
   const { classroom } = useAccount();
@@ -36,7 +36,10 @@ export default function ClassroomImportScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={course?.name ?? translate('import.classroom.source')} onBack={course ? clearCourse : undefined} />
+      <Header
+        title={course?.name ?? translateMessage('import.classroom.source')}
+        onBack={course ? clearCourse : undefined}
+      />
       {renderContent()}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useContacts } from '@/lib/hooks/useContacts';
 import { useGoBack } from '@/lib/hooks/useGoBack';
 import { useServices } from '@/lib/hooks/useServices';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 export default function ContactsImportScreen(): ReactElement {
   const { contacts } = useServices();
@@ -18,23 +18,23 @@ export default function ContactsImportScreen(): ReactElement {
   const goBack = useGoBack();
 
   const extendAccessAction = {
-    label: translate('import.contacts.chooseMore'),
+    label: translateMessage('import.contacts.chooseMore'),
     onPress: () => contacts.extendAccess().then(() => contactsQuery.refetch()),
   };
 
   return (
     <Screen>
-      <Header title={translate('import.contacts.source')} />
+      <Header title={translateMessage('import.contacts.source')} />
       <QueryContent query={contactsQuery}>
         {({ access, people }) => {
           if (access === 'denied') {
             return (
               <EmptyState
                 icon="lock-closed-outline"
-                title={translate('import.contacts.deniedTitle')}
-                message={translate('import.contacts.deniedMessage')}
+                title={translateMessage('import.contacts.deniedTitle')}
+                message={translateMessage('import.contacts.deniedMessage')}
                 action={{
-                  label: translate('import.contacts.openSettings'),
+                  label: translateMessage('import.contacts.openSettings'),
                   icon: 'open-outline',
                   onPress: contacts.openSystemSettings,
                 }}
@@ -45,18 +45,18 @@ export default function ContactsImportScreen(): ReactElement {
             return (
               <EmptyState
                 icon="people-outline"
-                title={translate('import.contacts.emptyTitle')}
-                message={translate('import.contacts.emptyMessage')}
+                title={translateMessage('import.contacts.emptyTitle')}
+                message={translateMessage('import.contacts.emptyMessage')}
                 action={
                   access === 'limited'
                     ? extendAccessAction
-                    : { label: translate('import.contacts.otherSource'), onPress: goBack }
+                    : { label: translateMessage('import.contacts.otherSource'), onPress: goBack }
                 }
               />
             );
           }
           const limitedAccessBanner = (
-            <Banner tone="info" message={translate('import.contacts.limited')}>
+            <Banner tone="info" message={translateMessage('import.contacts.limited')}>
               <TextButton {...extendAccessAction} />
             </Banner>
           );

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useFilePicker } from '@/lib/hooks/useRosterFile';
 import { useServices } from '@/lib/hooks/useServices';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { teamColours } from '@/lib/theme/teamColours';
 
@@ -21,13 +21,13 @@ export default function ImportScreen(): ReactElement {
   const pickFile = useFilePicker(() => router.navigate(getGroupPath(groupId, 'import/file')));
 
   function getClassroomDisabledReason(): string | undefined {
-    if (!googleAuthorization) return translate('import.classroom.notConfigured');
-    return isOffline ? translate('import.classroom.offline') : undefined;
+    if (!googleAuthorization) return translateMessage('import.classroom.notConfigured');
+    return isOffline ? translateMessage('import.classroom.offline') : undefined;
   }
 
   return (
     <Screen>
-      <Header title={translate('import.sourcesTitle')} />
+      <Header title={translateMessage('import.sourcesTitle')} />
       <ScreenBody isNarrow>
         <ScrollContent gap="sm">
           <SourceCard source="file" icon="document-text-outline" colour={teamColours.yellow} onPress={pickFile} />

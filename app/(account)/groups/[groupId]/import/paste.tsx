@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useImportPlayers } from '@/lib/hooks/useImportPlayers';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MAX_ROW_COUNT } from '@/lib/import/limits';
 import { parsePastedNames } from '@/lib/import/parsePastedNames';
 import { selectNewPlayers } from '@/lib/import/selectNewPlayers';
@@ -42,13 +42,13 @@ export default function PasteImportScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={translate('import.paste.source')} />
+      <Header title={translateMessage('import.paste.source')} />
       <ScreenBody
         isNarrow
         footer={
           <ImportActionBar
             playerCount={selection.players.length}
-            emptyHint={translate(rows.length > 0 ? 'import.nothingNew' : 'import.paste.prompt')}
+            emptyHint={translateMessage(rows.length > 0 ? 'import.nothingNew' : 'import.paste.prompt')}
             onImport={importNames}
           />
         }
@@ -59,20 +59,20 @@ export default function PasteImportScreen(): ReactElement {
           header={
             <>
               <TextField
-                label={translate('import.paste.label')}
-                placeholder={translate('import.paste.placeholder')}
+                label={translateMessage('import.paste.label')}
+                placeholder={translateMessage('import.paste.placeholder')}
                 value={text}
                 onChangeText={setText}
-                error={hasTooManyNames ? translate('import.paste.tooMany', { rows: MAX_ROW_COUNT }) : null}
+                error={hasTooManyNames ? translateMessage('import.paste.tooMany', { rows: MAX_ROW_COUNT }) : null}
                 autoCapitalize="words"
                 multiline
                 style={styles.input}
               />
               <SectionHeader
-                title={translate('generate.preview')}
+                title={translateMessage('generate.preview')}
                 action={{
                   icon: 'clipboard-outline',
-                  label: translate('import.paste.fromClipboard'),
+                  label: translateMessage('import.paste.fromClipboard'),
                   onPress: appendClipboardText,
                 }}
               />

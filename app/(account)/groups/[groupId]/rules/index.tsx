@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { getGroupPath } from '@/lib/routes';
 import { describeRules } from '@/lib/teams/describeRules';
 import { spacing } from '@/lib/theme/tokens';
@@ -20,13 +20,13 @@ export default function RulesScreen(): ReactElement {
   const hasTooFewPlayers = players.length < 2;
   return (
     <Screen>
-      <Header title={translate('rules.title')} />
+      <Header title={translateMessage('rules.title')} />
       <ScreenBody
         footer={
-          <ActionBar hint={hasTooFewPlayers && translate('rules.needsPlayers')}>
+          <ActionBar hint={hasTooFewPlayers && translateMessage('rules.needsPlayers')}>
             <Button
               icon="add"
-              label={translate('rules.add')}
+              label={translateMessage('rules.add')}
               disabled={hasTooFewPlayers}
               onPress={() => router.navigate(getGroupPath(group.id, 'rules/new'))}
             />
@@ -36,8 +36,8 @@ export default function RulesScreen(): ReactElement {
         {rules.length === 0 ? (
           <EmptyState
             icon="git-compare-outline"
-            title={translate('rules.emptyTitle')}
-            message={translate('rules.emptyMessage')}
+            title={translateMessage('rules.emptyTitle')}
+            message={translateMessage('rules.emptyMessage')}
           />
         ) : (
           <GridList

@@ -13,11 +13,13 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useGoBack } from '@/lib/hooks/useGoBack';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
 import { useSaveRules } from '@/lib/hooks/useSaveRules';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 
 function validateSelection(playerCount: number): string | null {
-  if (playerCount < 2) return translate('rules.chooseMore');
-  return playerCount > MAX_RULE_PLAYER_COUNT ? translate('rules.chooseFewer', { max: MAX_RULE_PLAYER_COUNT }) : null;
+  if (playerCount < 2) return translateMessage('rules.chooseMore');
+  return playerCount > MAX_RULE_PLAYER_COUNT
+    ? translateMessage('rules.chooseFewer', { max: MAX_RULE_PLAYER_COUNT })
+    : null;
 }
 
 export default function NewRuleScreen(): ReactElement {
@@ -36,16 +38,20 @@ export default function NewRuleScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={translate('rules.addTitle')} backIcon="close" />
+      <Header title={translateMessage('rules.addTitle')} backIcon="close" />
       <ScreenBody
         isNarrow
         footer={
           <ActionBar
             hint={selectionError}
-            above={<RuleKindSwitcher label={translate('rules.title')} kind={kind} onChange={setKind} />}
+            above={<RuleKindSwitcher label={translateMessage('rules.title')} kind={kind} onChange={setKind} />}
           >
             <Button
-              label={selectionError ? translate('rules.add') : translate('rules.addSubmit', { count: pairCount })}
+              label={
+                selectionError
+                  ? translateMessage('rules.add')
+                  : translateMessage('rules.addSubmit', { count: pairCount })
+              }
               disabled={selectionError !== null}
               onPress={submission.run}
             />

@@ -16,7 +16,7 @@ import type { TeamWithPoints } from '@/lib/db/teams';
 import { useDatabase } from '@/lib/hooks/useAccount';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { usePointEntries } from '@/lib/hooks/useDatabaseQueries';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { MINUTE_MS } from '@/lib/i18n/dates';
 import { showToast } from '@/store/useToastStore';
 
@@ -34,7 +34,7 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
   const currentTime = useCurrentTime(MINUTE_MS);
 
   async function removeLastEntry(): Promise<void> {
-    showToast({ message: translate('points.entryRemoved'), undo: await undoLastEntry(database, team.id) });
+    showToast({ message: translateMessage('points.entryRemoved'), undo: await undoLastEntry(database, team.id) });
   }
 
   return (
@@ -50,11 +50,11 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
               <TeamScoreCard team={team} />
               <TeamMembers teamId={team.id} />
               <SectionHeader
-                title={translate('points.history')}
+                title={translateMessage('points.history')}
                 action={
                   entries.length > 0 && {
                     icon: 'arrow-undo-outline',
-                    label: translate('points.undoLast'),
+                    label: translateMessage('points.undoLast'),
                     onPress: removeLastEntry,
                   }
                 }
@@ -63,7 +63,7 @@ function TeamDetail({ team }: { team: TeamWithPoints }): ReactElement {
           }
           emptyState={
             <QueryContent query={entriesQuery}>
-              {() => <Text color="textSecondary">{translate('points.noHistory')}</Text>}
+              {() => <Text color="textSecondary">{translateMessage('points.noHistory')}</Text>}
             </QueryContent>
           }
           onEndReached={() => setEntryLimit(Math.max(entryLimit, 2 * entries.length))}

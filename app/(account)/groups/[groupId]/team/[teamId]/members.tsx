@@ -12,7 +12,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useGoBack } from '@/lib/hooks/useGoBack';
 import { useGroupContent } from '@/lib/hooks/useGroupContent';
-import { translate } from '@/lib/i18n';
+import { translateMessage } from '@/lib/i18n';
 import { formatPlayerName, getTeamName, listUnassignedPlayers } from '@/lib/teams/members';
 
 export default function AddMembersScreen(): ReactElement {
@@ -20,7 +20,7 @@ export default function AddMembersScreen(): ReactElement {
     <TeamRoute>
       {(team) => (
         <>
-          <Header title={translate('teams.addMembers')} backIcon="close" />
+          <Header title={translateMessage('teams.addMembers')} backIcon="close" />
           <MemberSelection team={team} />
         </>
       )}
@@ -43,7 +43,10 @@ function MemberSelection({ team }: { team: Team }): ReactElement {
 
   const submission = useAction(async () => {
     const assignments = [...selectedIds].map((playerId) => ({ playerId, teamId: team.id }));
-    await commitAssignments(assignments, translate('teams.membersAdded', { count: selectedIds.size, team: team.name }));
+    await commitAssignments(
+      assignments,
+      translateMessage('teams.membersAdded', { count: selectedIds.size, team: team.name }),
+    );
     goBack();
   });
 
@@ -51,9 +54,9 @@ function MemberSelection({ team }: { team: Team }): ReactElement {
     return (
       <EmptyState
         icon="people-outline"
-        title={translate('teams.noCandidatesTitle')}
-        message={translate('teams.noCandidatesMessage')}
-        action={{ label: translate('common.done'), onPress: goBack }}
+        title={translateMessage('teams.noCandidatesTitle')}
+        message={translateMessage('teams.noCandidatesMessage')}
+        action={{ label: translateMessage('common.done'), onPress: goBack }}
       />
     );
   }
@@ -61,8 +64,12 @@ function MemberSelection({ team }: { team: Team }): ReactElement {
     <ScreenBody
       isNarrow
       footer={
-        <ActionBar hint={selectedIds.size === 0 && translate('teams.chooseMembers', { team: team.name })}>
-          <Button label={translate('teams.addMembers')} disabled={selectedIds.size === 0} onPress={submission.run} />
+        <ActionBar hint={selectedIds.size === 0 && translateMessage('teams.chooseMembers', { team: team.name })}>
+          <Button
+            label={translateMessage('teams.addMembers')}
+            disabled={selectedIds.size === 0}
+            onPress={submission.run}
+          />
         </ActionBar>
       }
     >
